@@ -1,0 +1,60 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { spacing } from '@/theme';
+
+import { BottomBar, type BottomBarProps } from './BottomBar';
+import { BottomInset } from './BottomInset';
+
+/** Distance kept visible beneath the caret, for the field's frame and its error. */
+const CARET_CLEARANCE = 56;
+
+interface FormScrollViewProps {
+  children: ReactNode;
+  /** Content of a BottomBar that stays above the keyboard. */
+  footer?: ReactNode;
+  footerVariant?: BottomBarProps['variant'];
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function FormScrollView({
+  children,
+  footer,
+  footerVariant,
+  contentStyle,
+}: FormScrollViewProps): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + CARET_CLEARANCE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <BottomBar variant={footerVariant}>{footer}</BottomBar>
+        </KeyboardStickyView>
+      ) : (
+        <BottomInset />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});

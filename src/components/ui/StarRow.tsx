@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+
+const STAR_POSITIONS = [1, 2, 3, 4, 5];
+
+interface StarRowProps {
+  rating: number;
+  size?: number;
+}
+
+function getStarIcon(rating: number, position: number): IconName {
+  const nearestHalf = Math.round(rating * 2) / 2;
+  if (nearestHalf >= position) return 'star';
+  return nearestHalf > position - 1 ? 'star-half' : 'star-outline';
+}
+
+export function StarRow({ rating, size = 14 }: StarRowProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="img" aria-label={t('common.rating', { rating })} style={styles.row}>
+      {STAR_POSITIONS.map((position) => (
+        <Icon key={position} name={getStarIcon(rating, position)} size={size} color="accent" />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

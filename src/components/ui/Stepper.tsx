@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { fontFamilies, sizes, spacing } from '@/theme';
+
+import { BaseTextInput } from './BaseTextInput';
+import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
+import { TitleBlock } from './TitleBlock';
+
+const DIGITS_PATTERN = /^\d*$/;
+
+interface StepperProps {
+  label: string;
+  value: number;
+  /** Receives only integers from `min` to `max`. */
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  hint?: string;
+  labelVariant?: 'body' | 'bodyStrong';
+  error?: string;
+}
+
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  hint,
+  labelVariant = 'body',
+  error,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const [draftText, setDraftText] = useState<string | null>(null);
+
+  // Text below `min` stays while it is being typed; text above `max` is replaced at once.
+  const isDraftAboveMax = Number(draftText) > max;
+  const displayedText = draftText === null || isDraftAboveMax ? String(value) : draftText;
+
+  function emitClampedValue(nextValue: number): void {
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  function stepValue(delta: number): void {
+    setDraftText(null);
+    emitClampedValue(value + delta);
+  }
+
+  function changeText(text: string): void {
+    const digits = text.trim();
+    if (!DIGITS_PATTERN.test(digits)) return;
+    setDraftText(digits);
+    emitClampedValue(Number(digits));
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <TitleBlock title={label} subtitle={hint} variant={labelVariant} />
+        <IconButton
+          icon="remove"
+          variant="tinted"
+          size="small"
+          accessibilityLabel={t('common.decrease', { label })}
+          isDisabled={value <= min}
+          onPress={() => stepValue(-1)}
+        />
+        <BaseTextInput
+          aria-label={label}
+          value={displayedText}
+          onChangeText={changeText}
+          onBlur={() => setDraftText(null)}
+          inputMode="numeric"
+          selectTextOnFocus
+          style={[styles.input, { width: sizes.touchTarget * fontScale }]}
+        />
+        <IconButton
+          icon="add"
+          variant="tinted"
+          size="small"
+          accessibilityLabel={t('common.increase', { label })}
+          isDisabled={value >= max}
+          onPress={() => stepValue(1)}
+        />
+      </View>
+      <FieldError message={isDraftAboveMax ? t('common.maximumValue', { max }) : error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  input: { minHeight: sizes.touchTarget, fontFamily: fontFamilies.semibold, textAlign: 'center' },
+});

@@ -1,0 +1,9 @@
+export { colors, tones, type ColorName, type Tone } from './colors';
+export { durationsMs, opacities, radii, shadows, sizes, spacing } from './layout';
+export {
+  fontFamilies,
+  inputTextStyle,
+  MAX_FONT_SCALE,
+  typography,
+  type TypographyVariant,
+} from './typography';

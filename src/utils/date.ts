@@ -1,0 +1,62 @@
+import { tz } from '@date-fns/tz';
+import { add, differenceInCalendarDays, format, parseISO, type Duration } from 'date-fns';
+
+// India has no daylight saving time, and a fixed offset needs no time zone data from Hermes.
+const IN_INDIA = { in: tz('+05:30') };
+const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
+
+const DATE_PATTERNS = {
+  full: 'EEE, d MMM yyyy',
+  weekdayDayMonth: 'EEE, d MMM',
+  dayMonthYear: 'd MMM yyyy',
+  dayMonth: 'd MMM',
+  monthYear: 'MMMM yyyy',
+  weekday: 'EEE',
+};
+
+/** Returns the calendar date (YYYY-MM-DD) in India at `instant`. */
+export function getDateInIndia(instant: Date | string): string {
+  return format(instant, CALENDAR_DATE_PATTERN, IN_INDIA);
+}
+
+export function getTodayInIndia(): string {
+  return getDateInIndia(new Date());
+}
+
+/** Returns the start of `calendarDate` in the phone's time zone, as a date picker expects it. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return parseISO(calendarDate);
+}
+
+/** The inverse of `parseCalendarDate`. */
+export function serializeCalendarDate(localDate: Date): string {
+  return format(localDate, CALENDAR_DATE_PATTERN);
+}
+
+export function addToCalendarDate(calendarDate: string, duration: Duration): string {
+  return serializeCalendarDate(add(parseCalendarDate(calendarDate), duration));
+}
+
+/** Returns 0 when `calendarDate` is today in India and 1 when it is yesterday. */
+export function countDaysSince(calendarDate: string): number {
+  return differenceInCalendarDays(parseCalendarDate(getTodayInIndia()), parseCalendarDate(calendarDate));
+}
+
+export function formatCalendarDate(calendarDate: string, style: keyof typeof DATE_PATTERNS): string {
+  return format(parseCalendarDate(calendarDate), DATE_PATTERNS[style]);
+}
+
+/** Returns the time in India at `instant`, such as "11:42 am". */
+export function formatTime(instant: Date | string): string {
+  return format(instant, 'h:mm aaa', IN_INDIA);
+}
+
+/** Returns the time for an `instant` today, its weekday within a week, and otherwise its date. */
+export function formatRecentInstant(instant: Date | string): string {
+  const calendarDate = getDateInIndia(instant);
+  const elapsedDays = countDaysSince(calendarDate);
+
+  if (elapsedDays <= 0) return formatTime(instant);
+  if (elapsedDays < 7) return formatCalendarDate(calendarDate, 'weekday');
+  return formatCalendarDate(calendarDate, elapsedDays < 365 ? 'dayMonth' : 'dayMonthYear');
+}
