@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { colors } from './colors';
+
 export const fontFamilies = {
   regular: 'Poppins_400Regular',
   medium: 'Poppins_500Medium',
