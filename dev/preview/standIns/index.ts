@@ -1,0 +1,25 @@
+import type { PlatformServices } from '@/platform';
+
+import { audioRecorder } from './audioRecorder';
+import { DateInputPicker } from './DateInputPicker';
+import { DrawnMap } from './DrawnMap';
+import { location } from './location';
+import { network } from './network';
+import { createNotificationService } from './notifications';
+import { passkeys } from './passkeys';
+import { secureStorage } from './secureStorage';
+
+export function createPreviewServices(): PlatformServices {
+  return {
+    audioRecorder,
+    DatePicker: DateInputPicker,
+    location,
+    map: { isAvailable: true, MapView: DrawnMap },
+    network,
+    notifications: createNotificationService(),
+    passkeys,
+    // A closed browser tab runs no task.
+    pushCollectionTask: { schedule: () => Promise.resolve(), unschedule: () => Promise.resolve() },
+    secureStorage,
+  };
+}

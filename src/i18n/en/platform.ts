@@ -1,0 +1,3 @@
+export const platform = {
+  enquiryChannelName: 'Enquiries and replies',
+} as const;

@@ -1,0 +1,14 @@
+export type * from './audioRecorder';
+export type * from './backgroundTask';
+export type * from './datePicker';
+export type * from './location';
+export type * from './map';
+export type * from './network';
+export type * from './notifications';
+export type * from './passkeys';
+export type * from './permission';
+export type * from './secureStorage';
+export type * from './services';
+export type * from './subscription';
+export { calculateBounds, calculateCenter } from './mapBounds';
+export { PlatformServicesContext, usePlatformServices } from './PlatformServicesContext';
