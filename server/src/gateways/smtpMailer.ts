@@ -1,0 +1,24 @@
+import { createTransport } from 'nodemailer';
+
+import type { Mailer } from './mailer.js';
+
+export interface SmtpConfig {
+  url: string;
+  from: string;
+}
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendEmail(email): Promise<void> {
+      await transport.sendMail({ ...email, from });
+    },
+  };
+}

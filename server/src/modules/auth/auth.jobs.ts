@@ -1,0 +1,12 @@
+import type { ScheduledJob } from '../../jobs/job.js';
+import { deleteExpiredCodes } from './code.repository.js';
+import { deleteExpiredSessions } from './session.repository.js';
+
+export const deleteExpiredCredentialsJob: ScheduledJob = {
+  name: 'delete_expired_credentials',
+  async run({ database, clock, realtime }): Promise<void> {
+    await deleteExpiredCodes(database, clock.getNow());
+    const expiredSessionIds = await deleteExpiredSessions(database, clock.getNow());
+    for (const sessionId of expiredSessionIds) realtime.disconnectSession(sessionId);
+  },
+};

@@ -1,0 +1,39 @@
+import type { Database } from '../../db/database.js';
+import { getIdentityKind } from '../auth/identifier.js';
+import type { Identity } from './user.schemas.js';
+
+export interface NewIdentity {
+  userId: string;
+  identifier: string;
+  createdAt: Date;
+}
+
+export async function insertIdentity(database: Database, identity: NewIdentity): Promise<void> {
+  await database
+    .insertInto('identities')
+    .values({ ...identity, kind: getIdentityKind(identity.identifier) })
+    .execute();
+}
+
+export async function findUserIdByIdentifier(
+  database: Database,
+  identifier: string,
+): Promise<string | undefined> {
+  const identity = await database
+    .selectFrom('identities')
+    .select('userId')
+    .where('identifier', '=', identifier)
+    .executeTakeFirst();
+  return identity?.userId;
+}
+
+/** Oldest first. */
+export function listIdentities(database: Database, userId: string): Promise<Identity[]> {
+  return database
+    .selectFrom('identities')
+    .select(['id', 'kind', 'identifier'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
