@@ -1,7 +1,5 @@
 import type { TextStyle } from 'react-native';
 
-import { colors } from './colors';
-
 export const fontFamilies = {
   regular: 'Poppins_400Regular',
   medium: 'Poppins_500Medium',
@@ -32,14 +30,3 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TypographyVariant = keyof typeof typography;
-
-/** Has no `lineHeight`, which misaligns single-line inputs on iOS. The field's frame shows focus. */
-export const inputTextStyle: TextStyle = {
-  fontFamily: fontFamilies.regular,
-  fontSize: 15,
-  color: colors.text,
-  includeFontPadding: false,
-  padding: 0,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};

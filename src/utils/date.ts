@@ -1,9 +1,7 @@
-import { tz } from '@date-fns/tz';
-import { add, differenceInCalendarDays, format, parseISO, type Duration } from 'date-fns';
+import { add, addMinutes, differenceInCalendarDays, format, parseISO, type Duration } from 'date-fns';
 
-// India has no daylight saving time, and a fixed offset needs no time zone data from Hermes.
-const IN_INDIA = { in: tz('+05:30') };
-const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
+// India has no daylight saving time, and named time zones need Intl polyfills on Hermes.
+const INDIA_UTC_OFFSET_MINUTES = 330;
 
 const DATE_PATTERNS = {
   full: 'EEE, d MMM yyyy',
@@ -14,9 +12,14 @@ const DATE_PATTERNS = {
   weekday: 'EEE',
 };
 
+/** Returns a Date whose UTC fields are the date and time in India at `instant`. */
+function addIndiaOffset(instant: Date | string): Date {
+  return addMinutes(instant, INDIA_UTC_OFFSET_MINUTES);
+}
+
 /** Returns the calendar date (YYYY-MM-DD) in India at `instant`. */
 export function getDateInIndia(instant: Date | string): string {
-  return format(instant, CALENDAR_DATE_PATTERN, IN_INDIA);
+  return addIndiaOffset(instant).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function getTodayInIndia(): string {
@@ -30,7 +33,7 @@ export function parseCalendarDate(calendarDate: string): Date {
 
 /** The inverse of `parseCalendarDate`. */
 export function serializeCalendarDate(localDate: Date): string {
-  return format(localDate, CALENDAR_DATE_PATTERN);
+  return format(localDate, 'yyyy-MM-dd');
 }
 
 export function addToCalendarDate(calendarDate: string, duration: Duration): string {
@@ -48,7 +51,9 @@ export function formatCalendarDate(calendarDate: string, style: keyof typeof DAT
 
 /** Returns the time in India at `instant`, such as "11:42 am". */
 export function formatTime(instant: Date | string): string {
-  return format(instant, 'h:mm aaa', IN_INDIA);
+  const indiaTime = addIndiaOffset(instant);
+  const localTime = new Date(2000, 0, 1, indiaTime.getUTCHours(), indiaTime.getUTCMinutes());
+  return format(localTime, 'h:mm aaa');
 }
 
 /** Returns the time for an `instant` today, its weekday within a week, and otherwise its date. */

@@ -39,9 +39,9 @@ export function Screen({
   return (
     <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: colors[insetColor] }]}>
       {isFocused && <StatusBar style={statusBarStyle ?? defaultStatusBarStyle} />}
-      {isFocused && edges.includes('top') && banner}
+      {edges.includes('top') && banner}
       {avoidsKeyboard ? (
-        <KeyboardAvoidingView behavior="padding" style={contentStyle}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={contentStyle}>
           {children}
         </KeyboardAvoidingView>
       ) : (
