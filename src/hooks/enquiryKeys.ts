@@ -1,0 +1,19 @@
+import { queryClient } from '@/query/queryClient';
+
+export const enquiryKeys = {
+  all: ['enquiries'],
+  lists: ['enquiries', 'list'],
+  counts: ['enquiries', 'counts'],
+  /** Also the prefix of the enquiry's `messages` key. */
+  detail: (enquiryId: string) => ['enquiries', 'detail', enquiryId] as const,
+  messages: (enquiryId: string) => ['enquiries', 'detail', enquiryId, 'messages'] as const,
+} as const;
+
+/** Refetches the lists, the counts and the thread of `enquiryId`, or every thread when it is omitted. */
+export async function invalidateEnquiries(enquiryId?: string): Promise<void> {
+  const queryKeys =
+    enquiryId === undefined
+      ? [enquiryKeys.all]
+      : [enquiryKeys.detail(enquiryId), enquiryKeys.lists, enquiryKeys.counts];
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}

@@ -1,0 +1,1 @@
+export const enquiry = { signInTitle: 'Sign in to enquire about {{spaceName}}' } as const;
