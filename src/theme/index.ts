@@ -1,9 +1,3 @@
 export { colors, tones, type ColorName, type Tone } from './colors';
 export { durationsMs, opacities, radii, shadows, sizes, spacing } from './layout';
-export {
-  fontFamilies,
-  inputTextStyle,
-  MAX_FONT_SCALE,
-  typography,
-  type TypographyVariant,
-} from './typography';
+export { fontFamilies, MAX_FONT_SCALE, typography, type TypographyVariant } from './typography';

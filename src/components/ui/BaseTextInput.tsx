@@ -1,7 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, inputTextStyle, MAX_FONT_SCALE } from '@/theme';
+import { colors, fontFamilies, MAX_FONT_SCALE, typography } from '@/theme';
 
 export interface BaseTextInputProps extends TextInputProps {
   ref?: RefObject<TextInput | null>;
@@ -14,8 +14,21 @@ export function BaseTextInput({ style, ...inputProps }: BaseTextInputProps): Rea
       cursorColor={colors.primary}
       placeholderTextColor={colors.textSecondary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[inputTextStyle, style]}
+      style={[styles.input, style]}
       {...inputProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Omits lineHeight, which misaligns the text of a single-line input on iOS.
+  input: {
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    includeFontPadding: false,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

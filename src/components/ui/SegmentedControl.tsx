@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
 
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+/** Below this window width, segments shrink to leave room for an adjacent title. */
+const NARROW_WINDOW_WIDTH = 360;
 const SEGMENT_HEIGHT = 34;
 const VERTICAL_HIT_SLOP = (sizes.touchTarget - SEGMENT_HEIGHT) / 2;
 
@@ -43,6 +45,9 @@ export function SegmentedControl<Value>({
   isFullWidth = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const palette = PALETTES[variant];
 
   function selectValue(nextValue: Value): void {
@@ -66,6 +71,7 @@ export function SegmentedControl<Value>({
             onPress={() => selectValue(option.value)}
             style={[
               styles.segment,
+              isNarrow && styles.narrowSegment,
               isFullWidth && styles.fullWidthSegment,
               isSelected && { backgroundColor: colors[palette.selectedFill] },
             ]}
@@ -92,5 +98,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
+  narrowSegment: { paddingHorizontal: 10 },
   fullWidthSegment: { flex: 1, paddingHorizontal: spacing.xs },
 });

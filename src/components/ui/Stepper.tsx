@@ -9,6 +9,7 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { TitleBlock } from './TitleBlock';
 
+const INPUT_WIDTH = 48;
 const DIGITS_PATTERN = /^\d*$/;
 
 interface StepperProps {
@@ -21,6 +22,10 @@ interface StepperProps {
   hint?: string;
   labelVariant?: 'body' | 'bodyStrong';
   error?: string;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
 }
 
 export function Stepper({
@@ -37,24 +42,22 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const [draftText, setDraftText] = useState<string | null>(null);
 
+  // The draft is ignored once `value` changes from outside, as when a form resets.
+  const isDraftCurrent = draftText !== null && clampValue(Number(draftText), min, max) === value;
   // Text below `min` stays while it is being typed; text above `max` is replaced at once.
-  const isDraftAboveMax = Number(draftText) > max;
-  const displayedText = draftText === null || isDraftAboveMax ? String(value) : draftText;
-
-  function emitClampedValue(nextValue: number): void {
-    onChange(Math.min(max, Math.max(min, nextValue)));
-  }
+  const isDraftAboveMax = isDraftCurrent && Number(draftText) > max;
+  const displayedText = isDraftCurrent && !isDraftAboveMax ? draftText : String(value);
 
   function stepValue(delta: number): void {
     setDraftText(null);
-    emitClampedValue(value + delta);
+    onChange(clampValue(value + delta, min, max));
   }
 
   function changeText(text: string): void {
     const digits = text.trim();
     if (!DIGITS_PATTERN.test(digits)) return;
     setDraftText(digits);
-    emitClampedValue(Number(digits));
+    onChange(clampValue(Number(digits), min, max));
   }
 
   return (
@@ -76,7 +79,7 @@ export function Stepper({
           onBlur={() => setDraftText(null)}
           inputMode="numeric"
           selectTextOnFocus
-          style={[styles.input, { width: sizes.touchTarget * fontScale }]}
+          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
         />
         <IconButton
           icon="add"
