@@ -1,6 +1,6 @@
 import type { PasskeyService } from '@/platform';
 
-async function serialiseCredential<Json>(request: Promise<Credential | null>): Promise<Json | null> {
+async function serializeCredential<Json>(request: Promise<Credential | null>): Promise<Json | null> {
   try {
     const credential = await request;
     return credential instanceof PublicKeyCredential ? credential.toJSON() : null;
@@ -14,11 +14,11 @@ async function serialiseCredential<Json>(request: Promise<Credential | null>): P
 export const passkeys: PasskeyService = {
   isSupported: () => 'PublicKeyCredential' in window,
   createCredential: (options) =>
-    serialiseCredential(
+    serializeCredential(
       navigator.credentials.create({ publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options) }),
     ),
   getCredential: (options) =>
-    serialiseCredential(
+    serializeCredential(
       navigator.credentials.get({ publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(options) }),
     ),
 };

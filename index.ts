@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { createElement, type ReactElement } from 'react';
+
+import { parseApiUrl } from '@/platform/apiUrl';
+import { createNativeServices } from '@/platform/native';
+
+import { App } from './App';
+
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+const services = createNativeServices({
+  collectPushes: () => Promise.resolve(),
+});
+
+function Root(): ReactElement {
+  return createElement(App, { services, apiUrl });
+}
+
+registerRootComponent(Root);

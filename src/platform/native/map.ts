@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { MapService } from '../map';
+import { GoogleMap } from './GoogleMap';
+
+export function createMapService(): MapService {
+  const hasApiKey = Constants.expoConfig?.extra?.hasGoogleMapsApiKey?.[Platform.OS] === true;
+  return { isAvailable: hasApiKey, MapView: GoogleMap };
+}

@@ -1,0 +1,22 @@
+import { calculateBounds } from '@/platform';
+
+describe('calculateBounds', () => {
+  it('adds a margin of a fifth of each span', () => {
+    const bounds = calculateBounds([
+      { lat: 15, lon: 70 },
+      { lat: 10, lon: 80 },
+    ]);
+
+    expect(bounds).toEqual({ south: 9, west: 68, north: 16, east: 82 });
+  });
+
+  it('applies the minimum margin to a single position', () => {
+    const bounds = calculateBounds([{ lat: 13, lon: 77 }], 0.5);
+
+    expect(bounds).toEqual({ south: 12.5, west: 76.5, north: 13.5, east: 77.5 });
+  });
+
+  it('rejects an empty list', () => {
+    expect(() => calculateBounds([])).toThrow('positions must contain at least 1 element');
+  });
+});
