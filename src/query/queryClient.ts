@@ -1,0 +1,28 @@
+import { QueryClient, type QueryState } from '@tanstack/react-query';
+import { milliseconds } from 'date-fns';
+
+import { hasErrorCode } from '@/api/errors';
+
+export const CACHE_MAX_AGE_MS = milliseconds({ days: 7 });
+const STALE_TIME_MS = 30_000;
+const OUTAGE_POLL_INTERVAL_MS = 10_000;
+
+/** True when a query holds cached data because its last refetch got no response from the server. */
+export function isServingCacheDuringOutage({ data, error }: QueryState): boolean {
+  return data !== undefined && hasErrorCode(error, 'timeout', 'unreachable');
+}
+
+// The default `networkMode` pauses while offline, which would show a skeleton or a spinner indefinitely.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_MAX_AGE_MS,
+      refetchOnReconnect: 'always',
+      refetchInterval: ({ state }) => (isServingCacheDuringOutage(state) ? OUTAGE_POLL_INTERVAL_MS : false),
+      retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'unreachable'),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
