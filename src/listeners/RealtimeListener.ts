@@ -1,0 +1,40 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { connectRealtime } from '@/api/realtime';
+import { invalidateEnquiries } from '@/hooks/enquiryKeys';
+import { usePlatformServices } from '@/platform';
+import { useSessionStore } from '@/store/session.store';
+
+import { collectPushes } from './collectPushes';
+
+/** Keeps enquiries and pushes current over a socket while a user is signed in. */
+export function RealtimeListener(): null {
+  const { notifications } = usePlatformServices();
+  const token = useSessionStore((state) => state.token);
+
+  useEffect(() => {
+    if (token === null) return;
+
+    // The server does not replay the events that a disconnected or suspended app has missed.
+    function fetchMissedChanges(): void {
+      void invalidateEnquiries();
+      void collectPushes(notifications);
+    }
+
+    const { socket, disconnect } = connectRealtime(token);
+    socket.on('connect', fetchMissedChanges);
+    socket.on('enquiry:changed', ({ enquiryId }) => invalidateEnquiries(enquiryId));
+    socket.on('push:pending', () => collectPushes(notifications));
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+      if (isFocused) fetchMissedChanges();
+    });
+
+    return (): void => {
+      unsubscribeFromFocus();
+      disconnect();
+    };
+  }, [token, notifications]);
+
+  return null;
+}

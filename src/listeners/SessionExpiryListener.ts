@@ -1,0 +1,46 @@
+import { isAxiosError, type AxiosResponse } from 'axios';
+import { useEffect } from 'react';
+
+import { apiClient } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
+import { i18n } from '@/i18n';
+import { promptSignIn } from '@/navigation/promptSignIn';
+import { usePlatformServices, type PlatformServices } from '@/platform';
+import { discardToken, suspendSession, useSessionStore } from '@/store/session.store';
+
+function isCurrentUser(userId: string | undefined): boolean {
+  return userId !== undefined && userId === useSessionStore.getState().user?.id;
+}
+
+async function renewSession(services: PlatformServices): Promise<void> {
+  await discardToken(services);
+  const hasSignedIn = await promptSignIn({ title: i18n.t('errors.sessionExpiredTitle') });
+  if (!hasSignedIn) suspendSession();
+}
+
+async function replayAfterSignIn(services: PlatformServices, error: unknown): Promise<AxiosResponse> {
+  if (!hasErrorCode(error, 'unauthenticated') || !isAxiosError(error.cause)) throw error;
+  const request = error.cause.config;
+  if (!request || request.skipSignInPrompt || !isCurrentUser(request.userId)) throw error;
+
+  // A slow 401 can arrive after the user has already signed in again.
+  const { token } = useSessionStore.getState();
+  const hasNewerToken = token !== null && request.headers.Authorization !== `Bearer ${token}`;
+  if (!hasNewerToken) await renewSession(services);
+
+  if (!isCurrentUser(request.userId)) throw error;
+  return apiClient.request(request);
+}
+
+/** Opens Sign in on a 401 response, and repeats the request once the same account has signed in. */
+export function SessionExpiryListener(): null {
+  const services = usePlatformServices();
+
+  useEffect(() => {
+    const interceptors = apiClient.interceptors.response;
+    const interceptorId = interceptors.use(undefined, (error) => replayAfterSignIn(services, error));
+    return (): void => interceptors.eject(interceptorId);
+  }, [services]);
+
+  return null;
+}
