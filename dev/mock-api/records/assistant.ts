@@ -1,0 +1,5 @@
+export type AssistantRecords = object;
+
+export function createAssistantRecords(): AssistantRecords {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DiscoveryRecords = object;
+
+export function createDiscoveryRecords(): DiscoveryRecords {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type EnquiriesRecords = object;
+
+export function createEnquiriesRecords(): EnquiriesRecords {
+  return {};
+}

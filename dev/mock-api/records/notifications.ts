@@ -1,0 +1,5 @@
+export type NotificationsRecords = object;
+
+export function createNotificationsRecords(): NotificationsRecords {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SpacesRecords = object;
+
+export function createSpacesRecords(): SpacesRecords {
+  return {};
+}
