@@ -1,0 +1,31 @@
+import type { CityRow } from './city.schemas.js';
+
+type NamedCity = Pick<CityRow, 'name' | 'formerNames'>;
+
+/** Drops letter case, spacing and punctuation, so that "M.G. Road" equals "mg road". */
+export function normalizeName(name: string): string {
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function listNormalizedNames(city: NamedCity): string[] {
+  return [city.name, ...city.formerNames].map(normalizeName);
+}
+
+/** Returns the city whose current or former name equals `typedName`. */
+export function findCityByName<Item extends NamedCity>(
+  cities: readonly Item[],
+  typedName: string,
+): Item | undefined {
+  const normalizedName = normalizeName(typedName);
+  return cities.find((city) => listNormalizedNames(city).includes(normalizedName));
+}
+
+/** Returns the cities whose current or former name contains `query`. */
+export function filterCitiesByName(cities: readonly CityRow[], query: string): CityRow[] {
+  const normalizedQuery = normalizeName(query);
+  if (query !== '' && normalizedQuery === '') return [];
+  return cities.filter((city) => listNormalizedNames(city).some((name) => name.includes(normalizedQuery)));
+}
