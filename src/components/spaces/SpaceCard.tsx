@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Photo } from '@/components/ui/Photo';
+import { PressableCard } from '@/components/ui/PressableCard';
+import { RatingLabel } from '@/components/ui/RatingLabel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Typography } from '@/components/ui/Typography';
+import { radii, sizes, spacing } from '@/theme';
+import { formatDistance, getAmenityLabel, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+
+import type { SpaceCardProps } from './spaceCardProps';
+import { SpacePrice } from './SpacePrice';
+
+const COMPARE_CHECKBOX_WIDTH = 116;
+
+export function SpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const transitLabels = space.amenities.filter((amenity) => amenity === 'near_metro').map(getAmenityLabel);
+
+  return (
+    <PressableCard testID="space-card" onPress={() => onPress(space)}>
+      <Photo path={space.cardPhotoUrl} style={styles.photo} />
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <Typography variant="heading" numberOfLines={2} style={styles.name}>
+            {space.name}
+          </Typography>
+          <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} />
+        </View>
+        <Typography variant="small" color="textSecondary" numberOfLines={2}>
+          {joinLabels([space.locality, formatDistance(space), ...transitLabels])}
+        </Typography>
+        <View style={[styles.price, { marginRight: COMPARE_CHECKBOX_WIDTH * fontScale }]}>
+          <SpacePrice space={space} plan={plan} size="large" />
+        </View>
+      </View>
+      <Badge tone="surface" label={getSpaceTypeLabel(space.type)} style={styles.typeBadge} />
+    </PressableCard>
+  );
+}
+
+export function SpaceCardSkeleton(): ReactElement {
+  return (
+    <Card style={styles.skeleton}>
+      <Skeleton radius={0} style={styles.photo} />
+      <View style={[styles.body, styles.skeletonBody]}>
+        <Skeleton width="60%" height={18} />
+        <Skeleton width="42%" height={14} />
+        <View style={styles.row}>
+          <Skeleton width="38%" height={22} />
+          <Skeleton width={COMPARE_CHECKBOX_WIDTH} height={sizes.chip} radius={radii.pill} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 2 },
+  typeBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  saveButton: { position: 'absolute', top: 10, right: 10 },
+  compareCheckbox: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+  body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  name: { flex: 1 },
+  price: { marginTop: spacing.sm },
+  skeleton: { padding: 0, overflow: 'hidden' },
+  skeletonBody: { gap: spacing.md, paddingVertical: spacing.lg },
+});
