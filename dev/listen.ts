@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export interface LocalServer {
+interface LocalServer {
+  httpServer: Server;
   url: string;
   port: number;
   close: () => Promise<void>;
@@ -20,5 +21,5 @@ export async function listenOnFreePort(handleRequest?: RequestListener): Promise
     await once(server, 'close');
   }
 
-  return { url: `http://localhost:${port}`, port, close };
+  return { httpServer: server, url: `http://localhost:${port}`, port, close };
 }

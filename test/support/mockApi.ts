@@ -1,16 +1,25 @@
+import { Server } from 'socket.io';
+
 import { listenOnFreePort } from '../../dev/listen';
 import { createMockApi, type RouteKey } from '../../dev/mock-api/createMockApi';
 import { MockApiError } from '../../dev/mock-api/errors';
 
 async function createTestApi() {
   const { app, records, requests, overrideRoute } = createMockApi();
-  const { url, close } = await listenOnFreePort(app);
+  const { httpServer, url, close: closeHttpServer } = await listenOnFreePort(app);
+  const socketServer = new Server(httpServer, { serveClient: false });
 
   return {
     url,
-    close,
     records,
     overrideRoute,
+    socketServer,
+
+    async close() {
+      // The HTTP server does not close connections that were upgraded to WebSockets.
+      socketServer.engine.close();
+      await closeHttpServer();
+    },
 
     listRequests: (route: RouteKey) => requests.filter(({ method, path }) => `${method} ${path}` === route),
 

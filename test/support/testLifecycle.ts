@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 
 import { apiClient } from '@/api/client';
 import '@/i18n';
 import { clearQueryCache } from '@/query/persistence';
 import { queryClient } from '@/query/queryClient';
+import { fontAssets } from '@/theme/fonts';
 
 import { mockApi, startMockApi } from './mockApi';
 import { resetStores } from './resettableZustand';
@@ -23,6 +25,8 @@ queryClient.setQueryDefaults([], { retryDelay: 0 });
 apiClient.defaults.adapter = 'http';
 apiClient.defaults.proxy = false;
 
+beforeAll(() => loadAsync(fontAssets));
+
 beforeEach(async () => {
   resetStores();
   queryClient.clear();
@@ -36,6 +40,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await mockApi.close();
 });
