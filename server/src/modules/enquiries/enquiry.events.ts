@@ -1,0 +1,11 @@
+import type { Realtime } from '../../realtime/realtime.js';
+import type { EnquiryParticipants } from './participants.js';
+
+/** Tells both sides' open apps to refetch. Call it after the transaction commits. */
+export function emitEnquiryChanges(realtime: Realtime, enquiries: EnquiryParticipants[]): void {
+  for (const { id, seekerId, operatorId } of enquiries) {
+    for (const userId of [seekerId, operatorId]) {
+      if (userId) realtime.emitToUser(userId, 'enquiry:changed', { enquiryId: id });
+    }
+  }
+}
