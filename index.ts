@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement } from 'react';
 
+import { collectPushesInBackground } from '@/listeners/collectPushesInBackground';
 import { parseApiUrl } from '@/platform/apiUrl';
 import { createNativeServices } from '@/platform/native';
 
@@ -9,7 +10,7 @@ import { App } from './App';
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const services = createNativeServices({
-  collectPushes: () => Promise.resolve(),
+  collectPushes: (nativeServices) => collectPushesInBackground(nativeServices, apiUrl),
 });
 
 function Root(): ReactElement {

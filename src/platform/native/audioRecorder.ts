@@ -38,7 +38,9 @@ async function releaseRecorder(recorder: Audio.AudioRecorder): Promise<void> {
 }
 
 async function startRecorder(maxDurationMs: number): Promise<Audio.AudioRecorder> {
-  const recorder = new Audio.AudioModule.AudioRecorder(RECORDER_OPTIONS);
+  // Constructed directly, because `useAudioRecorder` ties the recorder to a component.
+  const nativeModule = Audio.AudioModule;
+  const recorder = new nativeModule.AudioRecorder(RECORDER_OPTIONS);
   try {
     await Audio.setAudioModeAsync({
       allowsRecording: true,
