@@ -24,12 +24,20 @@ export function EmailDocument(content: EmailContent): VNode {
             {quote && <p style={styles.quote}>{quote}</p>}
             {details && (
               <table style={styles.details}>
-                {details.map(({ label, value }) => (
+                {details.map(({ label, value, url }) => (
                   <tr>
                     <th scope="row" style={styles.detailLabel}>
                       {label}
                     </th>
-                    <td style={styles.detailValue}>{value}</td>
+                    <td style={styles.detailValue}>
+                      {url ? (
+                        <a href={url} style={styles.link}>
+                          {value}
+                        </a>
+                      ) : (
+                        value
+                      )}
+                    </td>
                   </tr>
                 ))}
               </table>
@@ -90,8 +98,16 @@ const styles = {
     whiteSpace: 'pre-wrap',
   },
   details: { width: '100%', margin: '0 0 20px', borderCollapse: 'collapse' },
-  detailLabel: { ...detailCell, color: brandColors.textSecondary, fontWeight: '400', textAlign: 'left' },
+  detailLabel: {
+    ...detailCell,
+    paddingRight: '16px',
+    whiteSpace: 'nowrap',
+    color: brandColors.textSecondary,
+    fontWeight: '400',
+    textAlign: 'left',
+  },
   detailValue: { ...detailCell, fontWeight: '600', textAlign: 'right' },
+  link: { color: brandColors.primary },
   button: {
     display: 'block',
     padding: '15px',

@@ -1,3 +1,9 @@
+export interface EmailDetail {
+  label: string;
+  value: string;
+  url?: string;
+}
+
 /** What an e-mail says. Its text part and its HTML part are both rendered from this. */
 export interface EmailContent {
   subject: string;
@@ -6,7 +12,7 @@ export interface EmailContent {
   code?: string;
   /** A user's own words. */
   quote?: string;
-  details?: { label: string; value: string }[];
+  details?: EmailDetail[];
   action?: { label: string; url: string };
   footer: string;
 }
