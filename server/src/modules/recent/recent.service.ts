@@ -1,5 +1,5 @@
+import { clamp } from 'date-fns/clamp';
 import { compareAsc } from 'date-fns/compareAsc';
-import { min } from 'date-fns/min';
 
 import type { Database } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
@@ -35,7 +35,7 @@ export async function mergeRecentViews(
   const acceptedViews = [...viewBySpaceId.values()]
     .filter(({ spaceId }) => visibleIds.includes(spaceId))
     // A device clock that is ahead would otherwise keep its views first.
-    .map((view) => ({ ...view, viewedAt: min([view.viewedAt, clock.getNow()]) }));
+    .map((view) => ({ ...view, viewedAt: clamp(view.viewedAt, { start: 0, end: clock.getNow() }) }));
 
   await database.transaction().execute(async (transaction) => {
     await acquireTransactionLock(transaction, `recent-views:${userId}`);
