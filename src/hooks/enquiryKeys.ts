@@ -4,6 +4,7 @@ export const enquiryKeys = {
   all: ['enquiries'],
   lists: ['enquiries', 'list'],
   counts: ['enquiries', 'counts'],
+  inboxSpaces: ['enquiries', 'inboxSpaces'],
   /** Also the prefix of the enquiry's `messages` key. */
   detail: (enquiryId: string) => ['enquiries', 'detail', enquiryId] as const,
   messages: (enquiryId: string) => ['enquiries', 'detail', enquiryId, 'messages'] as const,

@@ -1,1 +1,82 @@
-export const thread = {} as const;
+export const thread = {
+  title: 'Enquiry',
+  loadError: 'Couldn’t load this enquiry',
+  messagesError: 'Earlier messages didn’t load. {{reason}}',
+  notFound: {
+    title: 'Enquiry not found',
+    message: 'It may belong to another account. Check that you signed in with the right one.',
+  },
+  seekerSubtitle: '{{locality}}, {{cityName}}',
+  operatorSubtitle: 'for {{spaceName}}',
+  call: 'Call {{phoneNumber}}',
+  callUnavailable: 'This device can’t make calls. The number is {{phoneNumber}}.',
+  menu: 'Enquiry options',
+  viewSpace: 'View space',
+  similarSpaces: 'Similar spaces',
+  enquireAgain: 'Enquire again',
+  summary: {
+    period: 'From {{date}} · {{duration}}',
+    estimate: 'estimated, with GST',
+    smallOffice: 'Seats {{seats}}, so there is no estimate',
+  },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  unreadCount_one: '{{count}} new message',
+  unreadCount_other: '{{count}} new messages',
+  seen: '{{time}} · Seen',
+  erasedMessage: 'Message removed with the account',
+  events: {
+    created: { own: 'You sent this enquiry', counterpart: '{{name}} sent this enquiry' },
+    closed: { own: 'You closed this enquiry', counterpart: '{{name}} closed this enquiry' },
+    reopened: { own: 'You reopened this enquiry', counterpart: '{{name}} reopened this enquiry' },
+    expired: 'Expired after 14 days without a reply',
+    reason: '“{{reason}}”',
+  },
+  pending: {
+    sending: 'Sending…',
+    failed: 'Not sent. Tap to retry',
+    discard: 'Discard message',
+    discarded: 'Message discarded',
+  },
+  placeholder: { seeker: 'Write a message', operator: 'Write a reply' },
+  hints: {
+    offline: 'You’re offline. Your draft is saved, and you can send it once you reconnect.',
+    reopen: 'This enquiry is closed. Sending a message reopens it.',
+  },
+  readOnly: {
+    seekerDeleted: 'This person has deleted their account.',
+    expired: 'This enquiry has expired, so it takes no more messages.',
+    unavailable: 'This space is not currently available, so the enquiry can’t be reopened.',
+    closed: 'This enquiry is closed. It reopens if {{name}} writes again.',
+  },
+  dismissReply: 'No reply needed',
+  review: { invitation: 'How was it?', action: 'Write a review' },
+  close: {
+    action: 'Close enquiry',
+    title: 'Close this enquiry?',
+    message: {
+      seeker: 'We’ll let {{name}} know. You can reopen it by sending a message.',
+      operator: 'We’ll let {{name}} know. You can’t write again unless they reopen it.',
+    },
+    reason: 'Reason (optional)',
+    cancel: 'Keep it open',
+  },
+  quickReplies: {
+    available: {
+      label: 'It’s available',
+      text: 'Hello {{name}}, yes, it’s available from {{date}}. Shall we hold it for you?',
+    },
+    visit: {
+      label: 'Invite to visit',
+      text: 'Would you like to come and see {{spaceName}}? Tell us a day and time that suit you.',
+    },
+    booked: {
+      label: 'Fully booked',
+      text: 'Sorry, we’re fully booked for {{date}}. Would a later start work for you?',
+    },
+    called: {
+      label: 'Spoke by phone',
+      text: 'Thanks for speaking with us by phone. Write here if you need anything else.',
+    },
+  },
+} as const;

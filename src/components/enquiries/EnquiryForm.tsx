@@ -1,0 +1,113 @@
+import { useStore } from '@tanstack/react-form';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import type { Schema } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Notice } from '@/components/ui/Notice';
+import { useEnquiryForm } from '@/hooks/useEnquiryForm';
+import { useEstimate } from '@/hooks/useEstimate';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { showToast } from '@/store/toast.store';
+import { findPlanOption } from '@/utils/enquiryPrefill';
+import { MAX_ENQUIRY_MESSAGE_LENGTH, type EnquiryFormValues } from '@/utils/enquirySchema';
+
+import { DiscardEnquirySheet } from './DiscardEnquirySheet';
+import { EnquiryTextField } from './EnquiryTextField';
+import { EstimateSummary } from './EstimateSummary';
+import { OpenEnquiryNotice } from './OpenEnquiryNotice';
+import { PlanOptionFields } from './PlanOptionFields';
+import { QuantityFields } from './QuantityFields';
+import { StartDateField } from './StartDateField';
+
+const TEXT_FIELDS = ['message', 'contactName', 'contactPhone'] as const;
+
+interface EnquiryFormProps {
+  space: Schema<'SpaceDetail'>;
+  /** Read once, on mount. */
+  initialValues: EnquiryFormValues;
+}
+
+export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const requireSignIn = useRequireSignIn();
+  const phoneInputRef = useRef<TextInput>(null);
+
+  const [defaultValues] = useState(initialValues);
+  const { form, submitError } = useEnquiryForm(space, defaultValues);
+  const values = useStore(form.store, (state) => state.values);
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+
+  const { plan, planOptionId, teamSize, duration } = values;
+  const estimateQuery = useEstimate(space.id, { plan, planOptionId, teamSize, duration });
+  const estimate = estimateQuery.data;
+  const smallOffice = estimate?.totalInr === null ? findPlanOption(space, estimate.planOptionId) : undefined;
+
+  async function submitForm(): Promise<void> {
+    Keyboard.dismiss();
+    await form.handleSubmit();
+    // On a small phone the invalid field can be out of view.
+    if (!form.state.isFormValid) showToast({ message: t('enquiry.form.invalid') });
+  }
+
+  const footer = (
+    <>
+      {isOffline && (
+        <Notice tone="neutral" icon="cloud-offline-outline" message={t('enquiry.form.offline')} />
+      )}
+      {!isOffline && submitError && <Notice tone="danger" message={getErrorMessage(submitError)} />}
+      <EstimateSummary estimateQuery={estimateQuery} />
+      <Button
+        label={t('enquiry.form.submit')}
+        isBusy={isSubmitting}
+        isDisabled={isOffline}
+        onPress={() =>
+          requireSignIn({ title: t('enquiry.signInTitle', { spaceName: space.name }) }, submitForm)
+        }
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormScrollView footer={footer}>
+        <PlanOptionFields form={form} space={space} />
+        <OpenEnquiryNotice space={space} planOptionId={planOptionId} />
+        <QuantityFields form={form} />
+        {smallOffice && (
+          <Notice tone="warning" message={t('enquiry.form.smallOffice', { seats: smallOffice.seats })} />
+        )}
+        <StartDateField form={form} />
+        <EnquiryTextField
+          form={form}
+          name="message"
+          placeholder={t('enquiry.form.messagePlaceholder')}
+          characterLimit={MAX_ENQUIRY_MESSAGE_LENGTH}
+          multiline
+        />
+        <EnquiryTextField
+          form={form}
+          name="contactName"
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => phoneInputRef.current?.focus()}
+        />
+        <EnquiryTextField
+          ref={phoneInputRef}
+          form={form}
+          name="contactPhone"
+          autoComplete="tel"
+          inputMode="tel"
+        />
+      </FormScrollView>
+      <DiscardEnquirySheet hasTypedText={TEXT_FIELDS.some((name) => values[name] !== defaultValues[name])} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/app/ErrorState';
+import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { invalidateEnquiries } from '@/hooks/enquiryKeys';
+import { useEnquiries, type EnquiryFilter } from '@/hooks/useEnquiries';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { spacing } from '@/theme';
+
+import { EmptyEnquiryList } from './EmptyEnquiryList';
+import { EnquiryCard } from './EnquiryCard';
+import { EnquiryCardSkeleton } from './EnquiryCardSkeleton';
+
+interface EnquiryListProps {
+  filter: EnquiryFilter;
+  onClearFilter: () => void;
+}
+
+function EnquirySkeletons({ count }: { count: number }): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={styles.item}>
+          <EnquiryCardSkeleton />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function EnquiryList({ filter, onClearFilter }: EnquiryListProps): ReactElement {
+  const { t } = useTranslation();
+  const listQuery = useEnquiries(filter);
+  const refreshProps = usePullToRefresh(() => invalidateEnquiries());
+
+  if (listQuery.isPending) return <EnquirySkeletons count={4} />;
+  if (listQuery.isLoadingError) {
+    return (
+      <ErrorState title={t('enquiry.list.loadError')} error={listQuery.error} onRetry={listQuery.refetch} />
+    );
+  }
+  if (listQuery.data.length === 0) return <EmptyEnquiryList filter={filter} onClearFilter={onClearFilter} />;
+  return (
+    <FlashList
+      testID="enquiry-list"
+      data={listQuery.data}
+      keyExtractor={(enquiry) => enquiry.id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <EnquiryCard enquiry={item} />
+        </View>
+      )}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      onEndReached={() => loadNextPage(listQuery)}
+      ListFooterComponent={<PagingFooter query={listQuery} />}
+      // Anchoring would keep an enquiry that moves to the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  item: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md / 2 },
+});

@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { Typography } from '@/components/ui/Typography';
+import type { LiveEstimate } from '@/hooks/useEstimate';
+import { spacing } from '@/theme';
+import { formatInr } from '@/utils/currency';
+import { formatDuration } from '@/utils/enquiryText';
+
+export function EstimateSummary({
+  estimateQuery,
+}: {
+  estimateQuery: UseQueryResult<LiveEstimate>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { data: estimate, isPending, isPlaceholderData } = estimateQuery;
+
+  function describeEstimate(): string {
+    if (!estimate) return t(isPending ? 'enquiry.estimate.calculating' : 'enquiry.estimate.unavailable');
+    if (estimate.subtotalInr === null) return t('enquiry.estimate.onRequest');
+
+    return t(estimate.gstInr === 0 ? 'enquiry.estimate.gstIncluded' : 'enquiry.estimate.plusGst', {
+      price: formatInr(estimate.subtotalInr / estimate.duration),
+      duration: formatDuration(estimate),
+    });
+  }
+
+  return (
+    <View accessible aria-live="polite" style={styles.row}>
+      <TitleBlock title={t('enquiry.estimate.title')} subtitle={describeEstimate()} variant="bodyStrong" />
+      {isPending && <Skeleton width={84} height={22} />}
+      {estimate && estimate.totalInr !== null && (
+        <Typography variant="heading" color={isPlaceholderData ? 'textSecondary' : 'primary'}>
+          {formatInr(estimate.totalInr)}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

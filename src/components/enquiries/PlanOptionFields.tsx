@@ -1,0 +1,85 @@
+import { useField } from '@tanstack/react-form';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { PlanToggle } from '@/components/spaces/PlanToggle';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SelectField } from '@/components/ui/SelectField';
+import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
+import { formatInr } from '@/utils/currency';
+import { findPlanOption } from '@/utils/enquiryPrefill';
+import { getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
+import { joinLabels } from '@/utils/spaceLabels';
+
+interface PlanOptionFieldsProps {
+  form: EnquiryFormApi;
+  space: Schema<'SpaceDetail'>;
+}
+
+export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const planField = useField({ form, name: 'plan' });
+  const optionField = useField({ form, name: 'planOptionId' });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function listOptions(plan: Schema<'Plan'>): Schema<'PlanOption'>[] {
+    return space.planOptions.filter((option) => option.plan === plan);
+  }
+
+  function formatPrice({ isPerSeat, priceInr, plan }: Schema<'PlanOption'>): string {
+    return formatInr(priceInr) + (isPerSeat ? t('enquiry.form.perSeat') : getPeriodLabel(plan));
+  }
+
+  function describeOption(option: Schema<'PlanOption'>): string {
+    const price = `${formatPrice(option)} ${getGstLabel(option.gstIncluded)}`;
+    return option.seats > 1
+      ? joinLabels([t('enquiry.form.officeSeats', { seats: option.seats }), price])
+      : price;
+  }
+
+  function changePlan(plan: Schema<'Plan'>): void {
+    if (plan === planField.state.value) return;
+    planField.handleChange(plan);
+    optionField.handleChange(listOptions(plan)[0]?.id ?? '');
+    form.setFieldValue('duration', 1);
+  }
+
+  function showOptions(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  const selectedOption = findPlanOption(space, optionField.state.value);
+
+  return (
+    <>
+      {space.planOptions.some((option) => option.plan !== planField.state.value) && (
+        <PlanToggle value={planField.state.value} onChange={changePlan} isFullWidth />
+      )}
+      <SelectField
+        label={t('enquiry.form.option')}
+        value={
+          selectedOption
+            ? `${selectedOption.label} · ${formatPrice(selectedOption)}`
+            : t('enquiry.form.optionPlaceholder')
+        }
+        error={optionField.state.meta.errors[0]?.message}
+        onPress={showOptions}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('enquiry.form.option')}
+        options={listOptions(planField.state.value).map((option) => ({
+          value: option.id,
+          label: option.label,
+          description: describeOption(option),
+        }))}
+        value={optionField.state.value}
+        onSelect={optionField.handleChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schema } from '@/api/types';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Typography } from '@/components/ui/Typography';
+import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
+import { getCounterpartName } from '@/utils/enquiryText';
+
+function getReadOnlyReason(
+  enquiry: Schema<'Enquiry'>,
+): 'seekerDeleted' | 'expired' | 'unavailable' | 'closed' {
+  if (enquiry.isSeekerDeleted) return 'seekerDeleted';
+  if (enquiry.status === 'expired') return 'expired';
+  return enquiry.viewerRole === 'seeker' ? 'unavailable' : 'closed';
+}
+
+/** Replaces the composer in a thread that takes no message. */
+export function ReadOnlyThreadBar({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSimilarSpaces = useOpenSimilarSpaces(enquiry);
+
+  function openPrefilledForm(): void {
+    navigation.navigate('EnquiryForm', { spaceId: enquiry.space.id, previousEnquiryId: enquiry.id });
+  }
+
+  return (
+    <BottomBar>
+      <Typography variant="small" color="textSecondary" align="center">
+        {t(`thread.readOnly.${getReadOnlyReason(enquiry)}`, { name: getCounterpartName(enquiry) })}
+      </Typography>
+      {enquiry.allowedActions.canEnquireAgain && (
+        <Button label={t('thread.enquireAgain')} onPress={openPrefilledForm} />
+      )}
+      {enquiry.viewerRole === 'seeker' && (
+        <Button label={t('thread.similarSpaces')} variant="outline" onPress={openSimilarSpaces} />
+      )}
+    </BottomBar>
+  );
+}

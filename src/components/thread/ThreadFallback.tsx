@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { hasErrorCode } from '@/api/errors';
+import { ErrorState } from '@/components/app/ErrorState';
+import { EnquiryCardSkeleton } from '@/components/enquiries/EnquiryCardSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { spacing } from '@/theme';
+
+import { MessageSkeletons } from './MessageSkeletons';
+
+interface ThreadFallbackProps {
+  /** Null while the enquiry is loading. */
+  error: Error | null;
+  onRetry: () => unknown;
+}
+
+export function ThreadFallback({ error, onRetry }: ThreadFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // The server rejects a link with a malformed id as invalid input.
+  if (hasErrorCode(error, 'not_found', 'validation_failed')) {
+    return (
+      <EmptyState
+        icon="chatbubbles"
+        badgeIcon="help"
+        title={t('thread.notFound.title')}
+        message={t('thread.notFound.message')}
+        primaryAction={{
+          label: t('enquiry.sent.viewEnquiries'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Enquiries' }, { pop: true }),
+        }}
+      />
+    );
+  }
+  if (error) return <ErrorState title={t('thread.loadError')} error={error} onRetry={onRetry} />;
+  return (
+    <View style={styles.skeletons}>
+      <EnquiryCardSkeleton />
+      <MessageSkeletons />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletons: { padding: spacing.lg },
+});

@@ -1,0 +1,40 @@
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { listMessages } from '@/api/enquiry.api';
+import type { Schema } from '@/api/types';
+import { queryClient } from '@/query/queryClient';
+
+import { enquiryKeys } from './enquiryKeys';
+
+type MessagePages = InfiniteData<Schema<'EnquiryMessagePage'>, string>;
+
+export type MessagesQuery = UseInfiniteQueryResult<Schema<'EnquiryMessage'>[]>;
+
+/** A sent message can be cached twice: from its own response and from a refetch that came first. */
+function mergePages({ pages }: MessagePages): Schema<'EnquiryMessage'>[] {
+  const messages = pages.flatMap((page) => page.items);
+  const messagesBySequence = new Map(messages.map((message) => [message.sequence, message]));
+  return [...messagesBySequence.values()].sort((first, second) => first.sequence - second.sequence);
+}
+
+/** The loaded messages and status events, oldest first. The next page holds older ones. */
+export function useMessages(enquiryId: string): MessagesQuery {
+  return useInfiniteQuery({
+    queryKey: enquiryKeys.messages(enquiryId),
+    queryFn: ({ pageParam }) => listMessages(enquiryId, pageParam),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+    staleTime: 0,
+  });
+}
+
+export function cacheMessage(message: Schema<'EnquiryMessage'>): void {
+  queryClient.setQueryData<MessagePages>(enquiryKeys.messages(message.enquiryId), (cached) => {
+    const [newestPage = { items: [], nextCursor: null }, ...olderPages] = cached?.pages ?? [];
+    return {
+      pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
+      pageParams: cached?.pageParams ?? [''],
+    };
+  });
+}

@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { createMessage } from '@/api/enquiry.api';
+import { getErrorMessage } from '@/api/errorMessage';
+import { hasErrorCode } from '@/api/errors';
+import { appendToDraft } from '@/store/draft.store';
+import {
+  addPendingMessage,
+  removePendingMessage,
+  setPendingMessageStatus,
+  type PendingMessage,
+} from '@/store/pendingMessage.store';
+import { showToast } from '@/store/toast.store';
+
+import { invalidateEnquiries } from './enquiryKeys';
+import { cacheMessage } from './useMessages';
+
+interface MessageSender {
+  sendMessage: (body: string) => void;
+  retryMessage: (message: PendingMessage) => void;
+}
+
+export function useSendMessage(enquiryId: string): MessageSender {
+  const navigation = useNavigation();
+
+  function moveToOpenThread(message: PendingMessage, openEnquiryId: string): void {
+    appendToDraft(openEnquiryId, message.body);
+    removePendingMessage(message.idempotencyKey);
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('EnquiryThread', { enquiryId: openEnquiryId }));
+    }
+  }
+
+  const { mutate } = useMutation({
+    // Mutations that share a scope run one at a time, which keeps a thread's messages in order.
+    scope: { id: `messages:${enquiryId}` },
+    mutationFn: ({ body, idempotencyKey }: PendingMessage) => createMessage(enquiryId, body, idempotencyKey),
+    onSuccess: (sentMessage, { idempotencyKey }) => {
+      cacheMessage(sentMessage);
+      removePendingMessage(idempotencyKey);
+    },
+    onError: (error, message) => {
+      if (hasErrorCode(error, 'duplicate_enquiry') && error.enquiryId) {
+        moveToOpenThread(message, error.enquiryId);
+        showToast({ message: getErrorMessage(error) });
+      } else {
+        setPendingMessageStatus(message.idempotencyKey, 'failed', getErrorMessage(error));
+      }
+    },
+    onSettled: () => void invalidateEnquiries(enquiryId),
+  });
+
+  function sendMessage(body: string): void {
+    const message: PendingMessage = { idempotencyKey: randomUUID(), enquiryId, body, status: 'sending' };
+    addPendingMessage(message);
+    mutate(message);
+  }
+
+  function retryMessage(message: PendingMessage): void {
+    setPendingMessageStatus(message.idempotencyKey, 'sending');
+    mutate(message);
+  }
+
+  return { sendMessage, retryMessage };
+}

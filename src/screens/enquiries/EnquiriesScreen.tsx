@@ -1,0 +1,48 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EnquiryBrowser } from '@/components/enquiries/EnquiryBrowser';
+import { EnquiryRoleSwitch } from '@/components/enquiries/EnquiryRoleSwitch';
+import { SignedOutEnquiries } from '@/components/enquiries/SignedOutEnquiries';
+import { LargeTitle } from '@/components/ui/LargeTitle';
+import { Screen } from '@/components/ui/Screen';
+import { useInitialNotificationRequest } from '@/hooks/useInitialNotificationRequest';
+import type { TabParamList } from '@/navigation/routes';
+import { useCurrentUser } from '@/store/session.store';
+
+type EnquiriesScreenProps = BottomTabScreenProps<TabParamList, 'Enquiries'>;
+
+function OperatorEnquiries({ navigation, route }: EnquiriesScreenProps): ReactElement {
+  useInitialNotificationRequest();
+  const selectedRole = route.params?.role ?? 'operator';
+
+  return (
+    <EnquiryBrowser role={selectedRole}>
+      <EnquiryRoleSwitch value={selectedRole} onChange={(role) => navigation.setParams({ role })} />
+    </EnquiryBrowser>
+  );
+}
+
+export function EnquiriesScreen(screenProps: EnquiriesScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  if (!user) {
+    return (
+      <Screen>
+        <LargeTitle title={t('enquiry.list.title')} />
+        <SignedOutEnquiries />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      {user.role === 'operator' ? (
+        <OperatorEnquiries key={user.id} {...screenProps} />
+      ) : (
+        <EnquiryBrowser role="seeker" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignedOutEnquiries } from '@/components/enquiries/SignedOutEnquiries';
+import { Thread } from '@/components/thread/Thread';
+import { ThreadFallback } from '@/components/thread/ThreadFallback';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useEnquiry } from '@/hooks/useEnquiry';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useIsSignedIn } from '@/store/session.store';
+
+export function EnquiryThreadScreen({ navigation, route }: RootScreenProps<'EnquiryThread'>): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const { data: enquiry, error, refetch } = useEnquiry(isSignedIn ? route.params.enquiryId : undefined);
+
+  if (!enquiry) {
+    return (
+      <Screen topColor="surface">
+        <ScreenHeader variant="surface" title={t('thread.title')} onBack={navigation.goBack} />
+        {isSignedIn ? <ThreadFallback error={error} onRetry={refetch} /> : <SignedOutEnquiries />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen topColor="surface" avoidsKeyboard>
+      <Thread key={enquiry.id} enquiry={enquiry} />
+    </Screen>
+  );
+}

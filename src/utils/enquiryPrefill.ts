@@ -1,0 +1,51 @@
+import type { Schema } from '@/api/types';
+
+import { addToCalendarDate, getTodayInIndia } from './date';
+import type { EnquiryFormValues } from './enquirySchema';
+import { formatPhoneNumber } from './phone';
+
+interface PrefillSources {
+  space: Schema<'SpaceDetail'>;
+  user: Schema<'User'> | null;
+  searchTeamSize: number;
+  planOptionId?: string;
+  previousEnquiry?: Schema<'Enquiry'>;
+}
+
+export function findPlanOption(
+  space: Schema<'SpaceDetail'>,
+  planOptionId: string | undefined,
+): Schema<'PlanOption'> | undefined {
+  return space.planOptions.find((option) => option.id === planOptionId);
+}
+
+/** A previous enquiry takes precedence over the search and the profile, wherever it is still valid. */
+export function buildInitialValues(sources: PrefillSources): EnquiryFormValues {
+  const { space, user, searchTeamSize, planOptionId, previousEnquiry } = sources;
+  const today = getTodayInIndia();
+  const option =
+    findPlanOption(space, previousEnquiry?.planOptionId ?? planOptionId) ??
+    findPlanOption(space, space.matchedOption?.planOptionId) ??
+    space.planOptions[0];
+
+  const defaults: EnquiryFormValues = {
+    plan: option?.plan ?? 'monthly',
+    planOptionId: option?.id ?? '',
+    teamSize: searchTeamSize,
+    duration: 1,
+    startDate: addToCalendarDate(today, { days: 1 }),
+    message: '',
+    contactName: user?.name ?? '',
+    contactPhone: formatPhoneNumber(previousEnquiry?.contactPhone ?? user?.phone ?? ''),
+  };
+  if (!previousEnquiry) return defaults;
+
+  return {
+    ...defaults,
+    teamSize: previousEnquiry.teamSize,
+    duration: previousEnquiry.plan === defaults.plan ? previousEnquiry.duration : defaults.duration,
+    startDate: previousEnquiry.startDate >= today ? previousEnquiry.startDate : defaults.startDate,
+    message: previousEnquiry.message,
+    contactName: previousEnquiry.contactName,
+  };
+}
