@@ -1,1 +1,31 @@
-export const compare = {} as const;
+export const compare = {
+  title: 'Compare',
+  checkbox: 'Compare {{spaceName}}',
+  add: 'Add to compare',
+  remove: 'Remove from compare',
+  open: 'Compare {{spaceCount}} spaces',
+  limitReached: 'Compare holds up to {{maxCount}}',
+  selectedCount: '{{selectedCount}} of {{maxCount}} selected',
+  clear: 'Clear compare selection',
+  cleared: 'Selection cleared',
+  loadError: 'Couldn’t load the comparison',
+  enquire: 'Enquire about {{spaceName}}',
+  tooFew: {
+    title: 'Pick two or more spaces',
+    message: 'Tick Compare on up to {{maxCount}} spaces to see them side by side.',
+  },
+  rows: {
+    price: 'Price',
+    total: 'Total with GST',
+    type: 'Type',
+    capacity: 'Capacity',
+    locality: 'Area',
+    rating: 'Rating',
+    distance: 'Distance',
+  },
+  highlights: { total: 'Lowest', rating: 'Top rated', distance: 'Nearest' },
+  perSeat: '/seat',
+  amenityIncluded: '{{amenity}} at {{spaceName}}: yes',
+  amenityMissing: '{{amenity}} at {{spaceName}}: no',
+  noValue: '–',
+} as const;

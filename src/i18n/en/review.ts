@@ -1,1 +1,33 @@
-export const review = {} as const;
+export const review = {
+  title: 'Reviews',
+  seeAll: 'See all {{reviewCount, number}}',
+  anonymousAuthor: 'Deskari user',
+  breakdownRow_one: '{{rating}}-star: 1 review',
+  breakdownRow_other: '{{rating}}-star: {{count}} reviews',
+  loadError: 'Couldn’t load reviews',
+  empty: {
+    title: 'No reviews yet',
+    message: 'Reviews come from people whose enquiry this space has answered.',
+  },
+  invitation: 'Been in touch with this space? Help others decide.',
+  write: 'Write a review',
+  form: {
+    ratingTitle: 'How was your experience?',
+    ratingHint: 'Tap a star',
+    stars_one: '1 star',
+    stars_other: '{{count}} stars',
+    ratingLabels: { 1: 'Poor', 2: 'Below average', 3: 'Okay', 4: 'Good', 5: 'Excellent' },
+    ratingRequired: 'Choose a rating from 1 to 5 stars',
+    text: 'Your review (optional)',
+    textPlaceholder: 'What should other teams know?',
+    publicNote: 'Your review is public, with your first name and last initial. You can review a space once.',
+    submit: 'Post review',
+    posted: 'Thanks, your review is posted',
+    discard: {
+      title: 'Discard your review?',
+      message: 'What you wrote won’t be kept.',
+      confirm: 'Discard',
+      cancel: 'Keep writing',
+    },
+  },
+} as const;

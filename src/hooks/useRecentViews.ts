@@ -1,0 +1,50 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { listRecentViews } from '@/api/recent.api';
+import { listSpaceSummaries } from '@/api/space.api';
+import type { QueryParams, Schema } from '@/api/types';
+import { queryClient } from '@/query/queryClient';
+import { addLocalView, useRecentStore } from '@/store/recent.store';
+import { getDevicePosition, getSearchSnapshot } from '@/store/search.store';
+import { useIsSignedIn } from '@/store/session.store';
+
+import { usePriceContext } from './usePriceContext';
+
+const RECENT_KEY = 'recent';
+
+async function listGuestViews(params: QueryParams<'/recent'>): Promise<Schema<'RecentView'>[]> {
+  const { localViews } = useRecentStore.getState();
+  if (localViews.length === 0) return [];
+
+  const spaces = await listSpaceSummaries({ ...params, ids: localViews.map(({ spaceId }) => spaceId) });
+  return localViews.flatMap((view) => {
+    const space = spaces.find(({ id }) => id === view.spaceId);
+    return space ? [{ ...space, ...view }] : [];
+  });
+}
+
+export async function refetchRecentViews(): Promise<void> {
+  // Invalidation alone would reuse a first fetch that started before the change.
+  await queryClient.cancelQueries({ queryKey: [RECENT_KEY] });
+  await queryClient.invalidateQueries({ queryKey: [RECENT_KEY] });
+}
+
+/** Newest first: the account's views, or this phone's for a guest. */
+export function useRecentViews(): UseQueryResult<Schema<'RecentView'>[]> {
+  const isSignedIn = useIsSignedIn();
+  const context = usePriceContext();
+  const listViews = isSignedIn ? listRecentViews : listGuestViews;
+
+  return useQuery({
+    queryKey: [RECENT_KEY, { isSignedIn, ...context }],
+    queryFn: () => listViews({ ...context, ...getDevicePosition() }),
+  });
+}
+
+export function useRecordView({ id: spaceId, cityId }: Schema<'SpaceSummary'>): void {
+  useEffect(() => {
+    const filterSnapshot = getSearchSnapshot() ?? { cityId };
+    addLocalView({ spaceId, viewedAt: new Date().toISOString(), filterSnapshot });
+  }, [spaceId, cityId]);
+}

@@ -1,0 +1,41 @@
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { listSavedSpaceIds, listSavedSpaces } from '@/api/saved.api';
+import type { Schema } from '@/api/types';
+import { getDevicePosition } from '@/store/search.store';
+import { useIsSignedIn } from '@/store/session.store';
+
+import { usePriceContext } from './usePriceContext';
+
+export const savedKeys = {
+  all: ['saved'],
+  ids: ['saved', 'ids'],
+  lists: ['saved', 'list'],
+} as const;
+
+export function useSavedSpaces(): UseInfiniteQueryResult<Schema<'SavedSpace'>[]> {
+  const isSignedIn = useIsSignedIn();
+  const context = usePriceContext();
+
+  return useInfiniteQuery({
+    queryKey: [...savedKeys.lists, context],
+    queryFn: ({ pageParam }) => listSavedSpaces({ ...context, ...getDevicePosition(), cursor: pageParam }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    // The cache outlives an expired session, and a guest must not see it.
+    select: ({ pages }) => (isSignedIn ? pages.flatMap((page) => page.items) : []),
+    enabled: isSignedIn,
+  });
+}
+
+/** Selects one boolean, so that saving a space re-renders no other space's heart. */
+export function useIsSpaceSaved(spaceId: string): boolean {
+  const isSignedIn = useIsSignedIn();
+  const { data: isSaved = false } = useQuery({
+    queryKey: savedKeys.ids,
+    queryFn: listSavedSpaceIds,
+    select: (spaceIds) => spaceIds.includes(spaceId),
+    enabled: isSignedIn,
+  });
+  return isSignedIn && isSaved;
+}
