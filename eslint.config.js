@@ -33,4 +33,9 @@ module.exports = defineConfig([
     files: ['src/navigation/routes.ts'],
     rules: { '@typescript-eslint/no-namespace': 'off', '@typescript-eslint/no-empty-object-type': 'off' },
   },
+  {
+    // Playwright reads a fixture's dependencies from the destructuring pattern of its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -15,7 +15,6 @@ interface WorkerFixtures {
   api: TestApi;
 }
 
-// Playwright reads a fixture's dependencies from the destructuring pattern of its first parameter.
 async function provideApi({}, provide: (api: TestApi) => Promise<void>) {
   await runWithServer(({ url, databaseUrl }) => provide(new TestApi(url, databaseUrl)));
 }

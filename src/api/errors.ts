@@ -36,7 +36,7 @@ export function hasErrorCode<Code extends ApiErrorCode>(
 
 export function convertToApiError(cause: AxiosError<Partial<Schema<'ErrorResponse'>> | null>): ApiError {
   const { response, message } = cause;
-  if (response?.data?.error) {
+  if (response?.data?.error?.code) {
     const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
     return new ApiError({ ...response.data.error, retryAfterSeconds }, { cause });
   }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { apiClient } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
 import { i18n } from '@/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
 import { promptSignIn } from '@/navigation/promptSignIn';
 import { usePlatformServices, type PlatformServices } from '@/platform';
 import { discardToken, suspendSession, useSessionStore } from '@/store/session.store';
@@ -12,10 +13,15 @@ function isCurrentUser(userId: string | undefined): boolean {
   return userId !== undefined && userId === useSessionStore.getState().user?.id;
 }
 
-async function renewSession(services: PlatformServices): Promise<void> {
+async function renewSession(services: PlatformServices, expiredUserId: string | undefined): Promise<void> {
   await discardToken(services);
   const hasSignedIn = await promptSignIn({ title: i18n.t('errors.sessionExpiredTitle') });
-  if (!hasSignedIn) suspendSession();
+  if (!hasSignedIn) {
+    suspendSession();
+    return;
+  }
+  // The open screens hold the expired account's input, which another account must not see.
+  if (!isCurrentUser(expiredUserId)) navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] });
 }
 
 async function replayAfterSignIn(services: PlatformServices, error: unknown): Promise<AxiosResponse> {
@@ -26,7 +32,7 @@ async function replayAfterSignIn(services: PlatformServices, error: unknown): Pr
   // A slow 401 can arrive after the user has already signed in again.
   const { token } = useSessionStore.getState();
   const hasNewerToken = token !== null && request.headers.Authorization !== `Bearer ${token}`;
-  if (!hasNewerToken) await renewSession(services);
+  if (!hasNewerToken) await renewSession(services, request.userId);
 
   if (!isCurrentUser(request.userId)) throw error;
   return apiClient.request(request);

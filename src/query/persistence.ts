@@ -41,7 +41,8 @@ export function persistQueryCache(accountId: string | null): () => void {
 }
 
 export async function clearQueryCache(): Promise<void> {
-  // Unlike `clear`, a reset also makes mounted screens drop the data that they show.
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  // Unlike removal, a reset makes mounted screens drop the data that they show.
   void queryClient.resetQueries();
   queryClient.getMutationCache().clear();
   await persister.removeClient();
