@@ -1,0 +1,31 @@
+import { io, type Socket } from 'socket.io-client';
+
+import { apiClient } from './client';
+import type { Schema } from './types';
+
+type RealtimeEvents = Schema<'RealtimeEvents'>;
+
+interface RealtimeConnection {
+  socket: Socket<{ [Name in keyof RealtimeEvents]: (event: RealtimeEvents[Name]) => void }>;
+  disconnect: () => void;
+}
+
+const HANDSHAKE_RETRY_DELAY_MS = 3000;
+
+export function connectRealtime(token: string): RealtimeConnection {
+  const socket = io(apiClient.getUri(), { auth: { token }, transports: ['websocket'], forceNew: true });
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // Socket.IO reconnects after a transport failure, but not after the server has refused the handshake.
+  socket.on('connect_error', (error) => {
+    if (socket.active || error.message === 'unauthenticated') return;
+    retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
+  });
+
+  function disconnect(): void {
+    clearTimeout(retryTimer);
+    socket.disconnect();
+  }
+
+  return { socket, disconnect };
+}
