@@ -29,3 +29,7 @@ export const CLEARED_FILTER_VALUES: Record<Schema<'SearchFilter'>, Partial<Searc
   amenities: { amenities: [] },
   minRating: { minRating: undefined },
 };
+
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((item) => item !== value) : [...values, value];
+}

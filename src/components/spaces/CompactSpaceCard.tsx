@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Schema } from '@/api/types';
+import { SaveButton } from '@/components/saved/SaveButton';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { PressableCard } from '@/components/ui/PressableCard';
@@ -15,9 +17,18 @@ import { SpacePrice } from './SpacePrice';
 
 export const COMPACT_CARD_WIDTH = 232;
 
-export function CompactSpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElement {
+export function CompactSpaceCard<Space extends Schema<'SpaceSummary'>>({
+  space,
+  plan,
+  onPress,
+}: SpaceCardProps<Space>): ReactElement {
   return (
-    <PressableCard testID="compact-space-card" style={styles.card} onPress={() => onPress(space)}>
+    <PressableCard
+      testID="compact-space-card"
+      style={styles.card}
+      onPress={() => onPress(space)}
+      overlay={<SaveButton space={space} style={styles.saveButton} />}
+    >
       <Photo path={space.cardPhotoUrl} style={styles.photo} />
       <View style={styles.body}>
         <View>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CompareCheckbox } from '@/components/compare/CompareCheckbox';
+import { SaveButton } from '@/components/saved/SaveButton';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
@@ -21,7 +23,16 @@ export function SpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElemen
   const transitLabels = space.amenities.filter((amenity) => amenity === 'near_metro').map(getAmenityLabel);
 
   return (
-    <PressableCard testID="space-card" onPress={() => onPress(space)}>
+    <PressableCard
+      testID="space-card"
+      onPress={() => onPress(space)}
+      overlay={
+        <>
+          <SaveButton space={space} style={styles.saveButton} />
+          <CompareCheckbox space={space} style={styles.compareCheckbox} />
+        </>
+      }
+    >
       <Photo path={space.cardPhotoUrl} style={styles.photo} />
       <View style={styles.body}>
         <View style={styles.row}>

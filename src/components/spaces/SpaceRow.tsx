@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SaveButton } from '@/components/saved/SaveButton';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { PressableCard } from '@/components/ui/PressableCard';
@@ -23,7 +24,12 @@ export function SpaceRow({ space, plan, onPress, showsDistance = false }: SpaceR
   if (showsDistance) labels.push(formatDistance(space));
 
   return (
-    <PressableCard testID="space-row" contentStyle={styles.row} onPress={() => onPress(space)}>
+    <PressableCard
+      testID="space-row"
+      contentStyle={styles.row}
+      onPress={() => onPress(space)}
+      overlay={<SaveButton space={space} variant="plain" style={styles.saveButton} />}
+    >
       <Photo path={space.cardPhotoUrl} style={[styles.photo, isPaused && styles.pausedPhoto]} />
       <View style={styles.body}>
         <Typography variant="bodyStrong" numberOfLines={1} style={styles.name}>

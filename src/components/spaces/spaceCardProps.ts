@@ -1,8 +1,8 @@
 import type { Schema } from '@/api/types';
 
-export interface SpaceCardProps {
-  space: Schema<'SpaceSummary'>;
+export interface SpaceCardProps<Space = Schema<'SpaceSummary'>> {
+  space: Space;
   /** The plan that `space` was fetched for. */
   plan: Schema<'Plan'>;
-  onPress: (space: Schema<'SpaceSummary'>) => void;
+  onPress: (space: Space) => void;
 }

@@ -1,15 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { LargeTitle } from '@/components/ui/LargeTitle';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { PopularAreasSection } from '@/components/home/PopularAreasSection';
+import { RecentViewsSection } from '@/components/home/RecentViewsSection';
+import { SavedSpacesSection } from '@/components/home/SavedSpacesSection';
+import { SpaceTypeChips } from '@/components/home/SpaceTypeChips';
+import { TopRatedSection } from '@/components/home/TopRatedSection';
 import { Screen } from '@/components/ui/Screen';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { colors, spacing } from '@/theme';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  function refetchSections(): Promise<void> {
+    return queryClient.refetchQueries({ type: 'active' });
+  }
+
+  const refreshProps = usePullToRefresh(refetchSections);
 
   return (
-    <Screen>
-      <LargeTitle title={t('common.appName')} />
+    <Screen topColor="primary">
+      <View style={styles.overscrollFill} />
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.textOnPrimary} />}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        <HomeHeader />
+        <SpaceTypeChips />
+        <RecentViewsSection />
+        <SavedSpacesSection />
+        <TopRatedSection onRetry={refetchSections} />
+        <PopularAreasSection />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Continues the header's colour into the gap that a pull opens above it on iOS.
+  overscrollFill: { position: 'absolute', width: '100%', height: '50%', backgroundColor: colors.primary },
+  content: { flexGrow: 1, paddingBottom: spacing.xl, backgroundColor: colors.background },
+});

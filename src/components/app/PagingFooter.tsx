@@ -1,0 +1,36 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Notice } from '@/components/ui/Notice';
+import { colors, spacing } from '@/theme';
+
+/** For a list's `onEndReached`. After a failure only the footer's button retries. */
+export function loadNextPage(query: UseInfiniteQueryResult): void {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    void query.fetchNextPage();
+}
+
+export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (query.isFetchingNextPage)
+    return (
+      <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} style={styles.footer} />
+    );
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Notice
+      tone="neutral"
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.tryAgain'), onPress: query.fetchNextPage }}
+      style={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginVertical: spacing.lg },
+});

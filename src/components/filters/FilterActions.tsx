@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { Button } from '@/components/ui/Button';
+import { useResultCount, type SearchCriteria } from '@/hooks/useSpaceSearch';
+import { spacing } from '@/theme';
+import { parseFilterForm, type FilterFormValues } from '@/utils/filterForm';
+import { formatSpaceCount } from '@/utils/spaceLabels';
+
+const COUNT_DEBOUNCE_MS = 200;
+
+export type SearchScope = Pick<SearchCriteria, 'cityId' | 'plan' | 'bounds'>;
+
+interface FilterActionsProps {
+  scope: SearchScope;
+  values: FilterFormValues;
+  onReset: () => void;
+  onApply: () => void;
+}
+
+export function FilterActions({ scope, values, onReset, onApply }: FilterActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const [debouncedValues] = useDebounce(values, COUNT_DEBOUNCE_MS);
+  const debouncedFilters = parseFilterForm(debouncedValues);
+  const resultCount = useResultCount(debouncedFilters && { ...scope, ...debouncedFilters });
+
+  const applyLabel =
+    resultCount === undefined
+      ? t('discovery.filters.apply')
+      : t('discovery.filters.applyWithCount', { spaceCount: formatSpaceCount(resultCount) });
+
+  return (
+    <View style={styles.row}>
+      <Button variant="text" label={t('discovery.filters.reset')} onPress={onReset} />
+      <Button
+        label={applyLabel}
+        isDisabled={!parseFilterForm(values)}
+        onPress={onApply}
+        style={styles.applyButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xl },
+  applyButton: { flex: 1 },
+});

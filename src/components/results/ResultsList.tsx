@@ -1,0 +1,91 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { ErrorState } from '@/components/app/ErrorState';
+import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { SpaceCard, SpaceCardSkeleton } from '@/components/spaces/SpaceCard';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { useOpenSpace } from '@/hooks/useOpenSpace';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { SearchResults } from '@/hooks/useSpaceSearch';
+import { usePlan } from '@/store/search.store';
+import { spacing } from '@/theme';
+
+import { NoResultsState } from './NoResultsState';
+
+const SKELETON_COUNT = 3;
+/** Lets the last card scroll clear of the floating Map button and the home bar. */
+const BOTTOM_CLEARANCE = 104;
+
+interface ResultsListProps {
+  resultsQuery: UseInfiniteQueryResult<SearchResults>;
+  /** Defined while the search is limited to a map area. */
+  onClearBounds?: () => void;
+}
+
+export function ResultsList({ resultsQuery, onClearBounds }: ResultsListProps): ReactElement {
+  const { t } = useTranslation();
+  const plan = usePlan();
+  const openSpace = useOpenSpace();
+  const refreshProps = usePullToRefresh(resultsQuery.refetch);
+
+  function renderCard({ item }: ListRenderItemInfo<Schema<'SpaceSummary'>>): ReactElement {
+    return (
+      <View style={styles.cell}>
+        <SpaceCard space={item} plan={plan} onPress={openSpace} />
+      </View>
+    );
+  }
+
+  if (resultsQuery.isPending) {
+    return (
+      <SkeletonGroup style={styles.skeletons}>
+        {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+          <SpaceCardSkeleton key={index} />
+        ))}
+      </SkeletonGroup>
+    );
+  }
+  if (resultsQuery.isLoadingError) {
+    return (
+      <ErrorState
+        title={t('discovery.results.errorTitle')}
+        error={resultsQuery.error}
+        onRetry={resultsQuery.refetch}
+      />
+    );
+  }
+
+  const { items, relaxations } = resultsQuery.data;
+  if (items.length === 0) return <NoResultsState relaxations={relaxations} onClearBounds={onClearBounds} />;
+  return (
+    <FlashList
+      testID="results-list"
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      ListFooterComponent={<PagingFooter query={resultsQuery} />}
+      onEndReached={() => loadNextPage(resultsQuery)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: BOTTOM_CLEARANCE },
+  cell: { paddingTop: spacing.lg },
+  skeletons: {
+    flex: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.lg,
+    overflow: 'hidden',
+  },
+});
