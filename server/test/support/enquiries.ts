@@ -1,4 +1,6 @@
+import { runAllJobs } from './jobs.js';
 import { createTestSpace } from './spaces.js';
+import { clock, database } from './testServer.js';
 import { createTestOperator, createTestUser } from './users.js';
 
 const DEFAULT_ENQUIRY = {
@@ -72,4 +74,27 @@ export async function createClosedFixture(options = {}) {
   const fixture = await createRepliedFixture(options);
   await postClose(fixture.operator, fixture.enquiry.id).expect(200);
   return fixture;
+}
+
+export async function createExpiredFixture(options = {}) {
+  const fixture = await createEnquiryFixture(options);
+  clock.advanceTime({ days: 14 });
+  await runAllJobs();
+  return fixture;
+}
+
+export function updateSpace(space, changes) {
+  return database.updateTable('spaces').set(changes).where('id', '=', space.id).execute();
+}
+
+/** Calls `runTask(index)` `count` times at once. Returns the results by index. */
+export function runConcurrently(count, runTask) {
+  return Promise.all(Array.from({ length: count }, (_, index) => runTask(index)));
+}
+
+/** Returns the number of responses per HTTP status: `{ 201: 1, 409: 49 }`. */
+export function countStatuses(responses) {
+  const countByStatus = {};
+  for (const { status } of responses) countByStatus[status] = (countByStatus[status] ?? 0) + 1;
+  return countByStatus;
 }

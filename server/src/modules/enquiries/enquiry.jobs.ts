@@ -37,9 +37,13 @@ async function recordReminder(transaction: Database, enquiry: LockedEnquiry, now
   );
 }
 
+export function expireDueEnquiries(dependencies: EnquiryDependencies): Promise<void> {
+  return processDueEnquiries(dependencies, lockNextExpiredEnquiry, recordExpiry);
+}
+
 export const expireEnquiriesJob: ScheduledJob = {
   name: 'expire_enquiries',
-  run: (dependencies) => processDueEnquiries(dependencies, lockNextExpiredEnquiry, recordExpiry),
+  run: expireDueEnquiries,
 };
 
 export const remindOverdueEnquiriesJob: ScheduledJob = {

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 
 import type { EnquiryStatus, UserRole } from '../../db/schema.js';
@@ -27,6 +28,10 @@ export function getNextStatus(status: EnquiryStatus, action: EnquiryAction): Enq
   if (nextStatus) return nextStatus;
   const errorCode = status === 'closed' ? 'enquiry_closed' : 'enquiry_expired';
   throw new ApiError(errorCode, `action ${action} is not allowed in status ${status}`);
+}
+
+export function getExpiryTime(createdAt: Date): Date {
+  return addHours(createdAt, EXPIRY_HOURS);
 }
 
 /** An unanswered enquiry created at or before the returned instant has expired. */

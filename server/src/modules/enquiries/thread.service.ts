@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../http/apiError.js';
 import { enqueueEnquiryNotifications } from '../notifications/notification.service.js';
 import { type LockedEnquiry, lockEnquiry, lockOpenEnquiry } from './enquiry.repository.js';
-import { getCurrentStatus, getNextStatus } from './enquiryStatus.js';
+import { getCurrentStatus, getExpiryTime, getNextStatus } from './enquiryStatus.js';
 import { appendThreadEntry } from './message.repository.js';
 import { getCounterpartRole, getParticipantRole, type ThreadAccess } from './participants.js';
 import { NO_REPLY_DEADLINE } from './replyDeadline.js';
@@ -64,7 +64,7 @@ export async function recordClose(
 export async function recordExpiry(transaction: Database, enquiry: LockedEnquiry, now: Date): Promise<void> {
   const { enquiryId, sequence } = await appendThreadEntry(
     transaction,
-    { enquiryId: enquiry.id, kind: 'expired', createdAt: now },
+    { enquiryId: enquiry.id, kind: 'expired', createdAt: getExpiryTime(enquiry.createdAt) },
     { status: getNextStatus(enquiry.status, 'expire'), ...NO_REPLY_DEADLINE },
   );
   await enqueueEnquiryNotifications(
