@@ -1,1 +1,34 @@
-export const auth = {} as const;
+export const auth = {
+  title: 'Sign in to Deskari',
+  subtitle: 'We’ll send you a 6-digit code. No password needed.',
+  kindLabel: 'Sign in with',
+  countryCode: '+91',
+  phone: {
+    option: 'Mobile',
+    label: 'Mobile number',
+    invalid: 'Enter a 10-digit Indian mobile number, starting with 6 to 9',
+    change: 'Change number',
+    codeHint: 'An SMS can take a minute. Each code works for 10 minutes.',
+  },
+  email: {
+    option: 'E-mail',
+    label: 'E-mail address',
+    invalid: 'Enter an e-mail address, like name@company.com',
+    change: 'Change e-mail',
+    codeHint: 'Can’t find it? Look in your spam folder. Each code works for 10 minutes.',
+  },
+  sendCode: 'Send code',
+  or: 'or',
+  usePasskey: 'Use a passkey',
+  privacy: 'A space sees your number only when you send it an enquiry.',
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits',
+    submit: 'Continue',
+    resend: 'Resend code',
+    resendCountdown: 'Resend code in {{count}} s',
+    resent: 'We sent you a new code.',
+  },
+} as const;

@@ -1,0 +1,103 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CodeEntry } from '@/api/auth.api';
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/ui/Button';
+import { InlineButton } from '@/components/ui/InlineButton';
+import { Notice } from '@/components/ui/Notice';
+import { Typography } from '@/components/ui/Typography';
+import { useCodeStep } from '@/hooks/useCodeStep';
+import { spacing } from '@/theme';
+import type { IdentityKind } from '@/utils/identifier';
+import { formatPhoneNumber } from '@/utils/phone';
+
+import { AuthLayout } from './AuthLayout';
+import { CodeField } from './CodeField';
+import { ResendButton } from './ResendButton';
+
+interface CodeVerificationProps {
+  kind: IdentityKind;
+  recipient: string;
+  requestCode: (identifier: string) => Promise<void>;
+  verifyCode: (entry: CodeEntry) => Promise<void>;
+  onChangeRecipient: () => void;
+}
+
+/** The second step of verifying an identifier. It closes its screen once `verifyCode` succeeds. */
+export function CodeVerification({
+  kind,
+  recipient,
+  requestCode,
+  verifyCode,
+  onChangeRecipient,
+}: CodeVerificationProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { code, errorMessage, isVerifying, isVerified, changeText, submitCode } = useCodeStep(
+    recipient,
+    verifyCode,
+  );
+  const [resendCount, setResendCount] = useState(0);
+  const resendMutation = useMutation({
+    mutationFn: () => requestCode(recipient),
+    onSuccess: () => {
+      changeText('');
+      setResendCount(resendCount + 1);
+    },
+  });
+
+  // Android's back button and the dismiss gesture return to the first step.
+  usePreventRemove(!isVerifying && !isVerified, onChangeRecipient);
+
+  useEffect(() => {
+    if (isVerified) navigation.goBack();
+  }, [isVerified, navigation]);
+
+  // Unmounting during verification would leave the screen open after a success.
+  function changeRecipient(): void {
+    if (!isVerifying) onChangeRecipient();
+  }
+
+  return (
+    <AuthLayout title={t('auth.code.title')} footnote={t(`auth.${kind}.codeHint`)} onBack={changeRecipient}>
+      <View style={styles.recipientBlock}>
+        <Typography color="textSecondary">{t('auth.code.sentTo')}</Typography>
+        <View style={styles.recipientRow}>
+          <Typography variant="bodyStrong" style={styles.recipient}>
+            {formatPhoneNumber(recipient)}
+          </Typography>
+          <InlineButton label={t(`auth.${kind}.change`)} onPress={changeRecipient} />
+        </View>
+      </View>
+      <CodeField code={code} error={errorMessage} onChangeText={changeText} />
+      {resendMutation.error && <Notice tone="danger" message={getErrorMessage(resendMutation.error)} />}
+      {resendMutation.isSuccess && !errorMessage && (
+        <Notice icon="checkmark-circle-outline" message={t('auth.code.resent')} />
+      )}
+      <Button
+        label={t('auth.code.submit')}
+        isBusy={isVerifying || isVerified}
+        onPress={submitCode}
+        style={styles.submit}
+      />
+      <ResendButton key={resendCount} isBusy={resendMutation.isPending} onPress={resendMutation.mutate} />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  recipientBlock: { gap: spacing.xs, marginBottom: spacing.sm },
+  recipientRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  recipient: { flexShrink: 1 },
+  submit: { marginTop: spacing.xs },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { Typography } from '@/components/ui/Typography';
+import type { IdentifierStep } from '@/hooks/useIdentifierStep';
+import { sizes, spacing } from '@/theme';
+import type { IdentityKind } from '@/utils/identifier';
+
+const INPUT_PROPS_BY_KIND = {
+  phone: { keyboardType: 'phone-pad', autoComplete: 'tel' },
+  email: { keyboardType: 'email-address', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+} satisfies Record<IdentityKind, TextInputProps>;
+
+interface IdentifierFormProps {
+  step: IdentifierStep;
+  autoFocus?: boolean;
+}
+
+export function IdentifierForm({ step, autoFocus }: IdentifierFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { kind } = step;
+
+  return (
+    <>
+      <View style={styles.row}>
+        {kind === 'phone' && (
+          <Card variant="outlined" style={styles.countryCode}>
+            <Typography variant="bodyStrong">{t('auth.countryCode')}</Typography>
+          </Card>
+        )}
+        <TextField
+          // iOS keeps the open keyboard's type until its input is replaced.
+          key={kind}
+          label={t(`auth.${kind}.label`)}
+          value={step.text}
+          error={step.isInvalid ? t(`auth.${kind}.invalid`) : undefined}
+          autoFocus={autoFocus}
+          returnKeyType="send"
+          onChangeText={step.changeText}
+          onSubmitEditing={step.sendCode}
+          style={styles.field}
+          {...INPUT_PROPS_BY_KIND[kind]}
+        />
+      </View>
+      {step.sendError && <Notice tone="danger" message={getErrorMessage(step.sendError)} />}
+      <Button
+        label={t('auth.sendCode')}
+        isBusy={step.isSending}
+        onPress={step.sendCode}
+        style={styles.submit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  countryCode: { minHeight: sizes.field, justifyContent: 'center', paddingVertical: 0 },
+  field: { flex: 1 },
+  submit: { marginTop: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { CodeEntry } from '@/api/auth.api';
+import { getErrorMessage } from '@/api/errorMessage';
+import { hasErrorCode } from '@/api/errors';
+import { i18n } from '@/i18n';
+import { CODE_LENGTH, parseCodeInput } from '@/utils/oneTimeCode';
+
+interface CodeStep {
+  code: string;
+  errorMessage: string | undefined;
+  isVerifying: boolean;
+  isVerified: boolean;
+  /** Submits the code once `text` completes it. */
+  changeText: (text: string) => void;
+  submitCode: () => void;
+}
+
+export function useCodeStep(identifier: string, verifyCode: (entry: CodeEntry) => Promise<void>): CodeStep {
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { mutate, isPending, isSuccess } = useMutation({
+    mutationFn: verifyCode,
+    onError: (error) => {
+      setErrorMessage(getErrorMessage(error));
+      // After any other failure the same code can be submitted again.
+      if (hasErrorCode(error, 'invalid_code', 'code_attempts_exhausted')) setCode('');
+    },
+  });
+
+  function changeText(text: string): void {
+    if (isPending || isSuccess) return;
+    const nextCode = parseCodeInput(text, code);
+    setCode(nextCode);
+    setErrorMessage(undefined);
+    if (nextCode.length === CODE_LENGTH) mutate({ identifier, code: nextCode });
+  }
+
+  function submitCode(): void {
+    if (code.length === CODE_LENGTH) changeText(code);
+    else setErrorMessage(i18n.t('auth.code.incomplete'));
+  }
+
+  return { code, errorMessage, isVerifying: isPending, isVerified: isSuccess, changeText, submitCode };
+}
