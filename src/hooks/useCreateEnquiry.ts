@@ -3,8 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { createEnquiry, type NewEnquiry } from '@/api/enquiry.api';
+import { hasErrorCode } from '@/api/errors';
 import type { Schema } from '@/api/types';
 
+import { invalidateSpace } from './spaceKeys';
 import { cacheChangedEnquiry } from './useEnquiry';
 
 export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, NewEnquiry> {
@@ -22,5 +24,8 @@ export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, 
   return useMutation({
     mutationFn: (newEnquiry) => createEnquiry(newEnquiry, getIdempotencyKey(newEnquiry)),
     onSuccess: cacheChangedEnquiry,
+    onError: (error, { spaceId }) => {
+      if (hasErrorCode(error, 'space_unavailable', 'plan_option_unavailable')) void invalidateSpace(spaceId);
+    },
   });
 }

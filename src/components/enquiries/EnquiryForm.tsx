@@ -65,7 +65,7 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
       <Button
         label={t('enquiry.form.submit')}
         isBusy={isSubmitting}
-        isDisabled={isOffline}
+        isDisabled={isOffline || space.status !== 'live'}
         onPress={() =>
           requireSignIn({ title: t('enquiry.signInTitle', { spaceName: space.name }) }, submitForm)
         }
@@ -76,6 +76,7 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
   return (
     <>
       <FormScrollView footer={footer}>
+        {space.status !== 'live' && <Notice tone="neutral" message={t('errors.codes.space_unavailable')} />}
         <PlanOptionFields form={form} space={space} />
         <OpenEnquiryNotice space={space} planOptionId={planOptionId} />
         <QuantityFields form={form} />

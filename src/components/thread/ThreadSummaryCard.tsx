@@ -45,7 +45,7 @@ export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
           </Typography>
         )}
         {space.status !== 'live' && (
-          <Badge label={t('enquiry.form.unavailableTitle')} tone="neutral" style={styles.badge} />
+          <Badge label={t('thread.summary.unavailable')} tone="neutral" style={styles.badge} />
         )}
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -20,8 +20,6 @@ export const enquiry = {
   form: {
     title: 'Send an enquiry',
     loadError: 'Couldn’t load this space',
-    unavailableTitle: 'Not currently available',
-    unavailableMessage: '{{spaceName}} isn’t taking enquiries right now.',
     option: 'Space option',
     optionPlaceholder: 'Choose an option',
     perSeat: '/seat',

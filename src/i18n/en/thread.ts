@@ -16,6 +16,7 @@ export const thread = {
   enquireAgain: 'Enquire again',
   summary: {
     period: 'From {{date}} · {{duration}}',
+    unavailable: 'Not currently available',
     estimate: 'estimated, with GST',
     smallOffice: 'Seats {{seats}}, so there is no estimate',
   },
