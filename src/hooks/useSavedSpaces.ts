@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 
 import { listSavedSpaceIds, listSavedSpaces } from '@/api/saved.api';
 import type { Schema } from '@/api/types';
+import { queryClient } from '@/query/queryClient';
 import { getDevicePosition } from '@/store/search.store';
 import { useIsSignedIn } from '@/store/session.store';
 
@@ -12,6 +13,10 @@ export const savedKeys = {
   ids: ['saved', 'ids'],
   lists: ['saved', 'list'],
 } as const;
+
+export function invalidateSavedSpaces(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: savedKeys.all });
+}
 
 export function useSavedSpaces(): UseInfiniteQueryResult<Schema<'SavedSpace'>[]> {
   const isSignedIn = useIsSignedIn();

@@ -7,7 +7,7 @@ import { queryClient } from '@/query/queryClient';
 import { useSessionStore } from '@/store/session.store';
 import { showToast } from '@/store/toast.store';
 
-import { savedKeys } from './useSavedSpaces';
+import { invalidateSavedSpaces, savedKeys } from './useSavedSpaces';
 
 type SavedList = InfiniteData<Schema<'SavedSpacePage'>>;
 
@@ -71,7 +71,7 @@ export function useSetSpaceSaved(): (change: SavedChange) => void {
     onSettled: () => {
       // An earlier refetch would overwrite the optimistic state of the queued changes.
       const isLastChange = queryClient.isMutating({ mutationKey: savedKeys.all }) === 1;
-      if (isLastChange) void queryClient.invalidateQueries({ queryKey: savedKeys.all });
+      if (isLastChange) void invalidateSavedSpaces();
     },
   });
   return mutate;

@@ -1,8 +1,10 @@
 export const compare = {
   title: 'Compare',
+  subtitle: '{{spaceCount}} spaces for {{teamSize}}',
   checkbox: 'Compare {{spaceName}}',
   add: 'Add to compare',
   remove: 'Remove from compare',
+  removed: 'Removed {{spaceName}}',
   open: 'Compare {{spaceCount}} spaces',
   limitReached: 'Compare holds up to {{maxCount}}',
   selectedCount: '{{selectedCount}} of {{maxCount}} selected',
@@ -13,6 +15,7 @@ export const compare = {
   tooFew: {
     title: 'Pick two or more spaces',
     message: 'Tick Compare on up to {{maxCount}} spaces to see them side by side.',
+    action: 'Keep browsing',
   },
   rows: {
     price: 'Price',
@@ -24,7 +27,7 @@ export const compare = {
     distance: 'Distance',
   },
   highlights: { total: 'Lowest', rating: 'Top rated', distance: 'Nearest' },
-  perSeat: '/seat',
+  priceUnits: { seat: '/seat', office: '/office', address: '/address' },
   amenityIncluded: '{{amenity}} at {{spaceName}}: yes',
   amenityMissing: '{{amenity}} at {{spaceName}}: no',
   noValue: '–',

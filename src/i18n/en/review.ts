@@ -5,11 +5,8 @@ export const review = {
   breakdownRow_one: '{{rating}}-star: 1 review',
   breakdownRow_other: '{{rating}}-star: {{count}} reviews',
   loadError: 'Couldn’t load reviews',
-  empty: {
-    title: 'No reviews yet',
-    message: 'Reviews come from people whose enquiry this space has answered.',
-  },
-  invitation: 'Been in touch with this space? Help others decide.',
+  empty: 'No reviews yet. They come from people whose enquiry this space has answered.',
+  invitation: 'You’ve been in touch with this space. Help other teams decide.',
   write: 'Write a review',
   form: {
     ratingTitle: 'How was your experience?',
@@ -21,6 +18,7 @@ export const review = {
     text: 'Your review (optional)',
     textPlaceholder: 'What should other teams know?',
     publicNote: 'Your review is public, with your first name and last initial. You can review a space once.',
+    offline: 'Connect to the internet to post your review.',
     submit: 'Post review',
     posted: 'Thanks, your review is posted',
     discard: {

@@ -41,7 +41,6 @@ export const space = {
     },
   },
   amenities: 'Amenities',
-  location: 'Location',
   map: 'Map of {{spaceName}}',
   openInMaps: 'Open in Maps',
   mapsError: 'Couldn’t open Maps on this phone.',

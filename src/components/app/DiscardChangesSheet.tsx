@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+
+interface DiscardChangesSheetProps {
+  hasChanges: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Asks before a form's screen closes, by any button or gesture, while `hasChanges` is true. */
+export function DiscardChangesSheet({ hasChanges, ...labels }: DiscardChangesSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    Keyboard.dismiss();
+    // Only a completed submit replaces a form.
+    if (action.type === 'REPLACE') navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmationSheet
+      {...labels}
+      isVisible={blockedAction !== null}
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { SpacePrice } from '@/components/spaces/SpacePrice';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Typography } from '@/components/ui/Typography';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import type { PlanSelection } from '@/hooks/usePlanSelection';
+import { useStartEnquiry } from '@/hooks/useStartEnquiry';
+import { useTeamSize } from '@/store/search.store';
+import { spacing } from '@/theme';
+import { formatInr } from '@/utils/currency';
+import { describeTeamTotal } from '@/utils/planOptionLabels';
+import { getDisplayedPriceInr, getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
+
+interface EnquiryBarProps {
+  space: Schema<'SpaceSummary'>;
+  viewer: Schema<'SpaceViewer'> | null;
+  selection: PlanSelection;
+}
+
+interface BarAction extends Pick<ButtonProps, 'label' | 'onPress'> {
+  disabledReason?: string;
+}
+
+function TeamTotal({ option }: { option: Schema<'PlanOption'> }): ReactElement {
+  const teamSize = useTeamSize();
+
+  return (
+    <>
+      <Typography variant="heading" color="primary">
+        {formatInr(getDisplayedPriceInr(option))}{' '}
+        <Typography variant="small" color="textSecondary">
+          {getPeriodLabel(option.plan)}
+        </Typography>
+      </Typography>
+      <Typography variant="small" color="textSecondary">
+        {describeTeamTotal(option, teamSize)}, {getGstLabel(option.gstIncluded)}
+      </Typography>
+    </>
+  );
+}
+
+function useBarAction({ space, viewer, selection }: EnquiryBarProps): BarAction {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const startEnquiry = useStartEnquiry();
+
+  const optionId = selection.selectedOption?.id;
+  const openEnquiry = viewer?.openEnquiries.find(({ planOptionId }) => planOptionId === optionId);
+
+  if (viewer?.isOwnSpace) {
+    return {
+      label: t('space.openInbox'),
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Enquiries', params: { role: 'operator' } }, { pop: true }),
+    };
+  }
+  if (openEnquiry) {
+    return {
+      label: t('space.viewEnquiry'),
+      onPress: () => navigation.navigate('EnquiryThread', { enquiryId: openEnquiry.id }),
+    };
+  }
+
+  const enquireAction: BarAction = {
+    label: t('space.enquire'),
+    onPress: () => startEnquiry(space, optionId),
+  };
+  if (space.status === 'paused') return { ...enquireAction, disabledReason: t('space.notices.paused') };
+  if (isOffline) return { ...enquireAction, disabledReason: t('space.enquireOffline') };
+  return enquireAction;
+}
+
+export function EnquiryBar(props: EnquiryBarProps): ReactElement {
+  const { disabledReason, ...buttonProps } = useBarAction(props);
+  const { status } = props.space;
+  const { plan, selectedOption } = props.selection;
+
+  return (
+    <View testID="enquiry-bar">
+      {disabledReason !== undefined && <Notice variant="banner" tone="neutral" message={disabledReason} />}
+      <BottomBar style={styles.bar}>
+        <View style={styles.price}>
+          {selectedOption && status !== 'paused' ? (
+            <TeamTotal option={selectedOption} />
+          ) : (
+            <SpacePrice space={{ status, matchedOption: null }} plan={plan} />
+          )}
+        </View>
+        <Button {...buttonProps} isDisabled={disabledReason !== undefined} style={styles.button} />
+      </BottomBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  price: { flex: 1 },
+  button: { minWidth: '40%' },
+});

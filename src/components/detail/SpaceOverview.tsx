@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { Notice } from '@/components/ui/Notice';
+import { RatingLabel } from '@/components/ui/RatingLabel';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { Typography } from '@/components/ui/Typography';
+import { spacing } from '@/theme';
+import { describeReplyTime, formatReplyDuration } from '@/utils/replyTime';
+import { formatAddress } from '@/utils/address';
+import { formatDistance, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+
+import { FactTile } from './FactTile';
+
+interface SpaceOverviewProps {
+  space: Schema<'SpaceSummary'>;
+  detail: Schema<'SpaceDetail'> | undefined;
+}
+
+function CapacityTile({ space }: { space: Schema<'SpaceSummary'> }): ReactElement {
+  const { t } = useTranslation();
+
+  if (space.type === 'virtual_office') {
+    return (
+      <FactTile
+        icon="people-outline"
+        value={t('space.facts.anyTeam')}
+        caption={t('space.facts.addressOnly')}
+      />
+    );
+  }
+  return (
+    <FactTile
+      icon="people-outline"
+      value={t('space.facts.capacity', { capacity: space.capacityMax })}
+      caption={t('space.facts.capacityUnit', { count: space.capacityMax })}
+    />
+  );
+}
+
+/** `hours` is free text. What follows its first comma, usually the days, is the caption. */
+function HoursTile({ hours }: { hours: string }): ReactElement {
+  const { t } = useTranslation();
+  const [times = hours, ...days] = hours.split(/,\s*/);
+
+  return (
+    <FactTile icon="time-outline" value={times} caption={days.join(', ') || t('space.facts.openingHours')} />
+  );
+}
+
+export function SpaceOverview({ space, detail }: SpaceOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const address = detail ? formatAddress(detail) : space.locality;
+  const medianReplyHours = detail?.medianReplyHours;
+
+  return (
+    <View style={styles.overview}>
+      <View>
+        <View style={styles.titleRow}>
+          <TitleBlock title={space.name} variant="title" isHeading />
+          <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} />
+        </View>
+        <Typography variant="small" color="textSecondary">
+          {joinLabels([getSpaceTypeLabel(space.type), address, formatDistance(space)])}
+        </Typography>
+      </View>
+      <View style={styles.tiles}>
+        <CapacityTile space={space} />
+        {detail && <HoursTile hours={detail.hours} />}
+        {typeof medianReplyHours === 'number' && (
+          <FactTile
+            icon="flash-outline"
+            value={formatReplyDuration(medianReplyHours)}
+            caption={t('space.facts.typicalReply')}
+          />
+        )}
+      </View>
+      {medianReplyHours === null && <Notice icon="flash-outline" message={describeReplyTime(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import type { Schema } from '@/api/types';
+import { usePlan } from '@/store/search.store';
+
+import { useCachedSpaceSummary } from './useSpace';
+
+export interface PlanSelection {
+  plan: Schema<'Plan'>;
+  options: Schema<'PlanOption'>[];
+  selectedOption: Schema<'PlanOption'> | undefined;
+  selectPlan: (plan: Schema<'Plan'>) => void;
+  selectOption: (planOptionId: string) => void;
+}
+
+function listSummaryOptions(
+  { matchedOption }: Schema<'SpaceSummary'>,
+  plan: Schema<'Plan'>,
+): Schema<'PlanOption'>[] {
+  if (!matchedOption) return [];
+  const { planOptionId, ...price } = matchedOption;
+  return [{ id: planOptionId, plan, ...price }];
+}
+
+/** The plan is local to the detail, because changing the search's plan would clear its budget. */
+export function usePlanSelection(
+  space: Schema<'SpaceSummary'>,
+  planOptions: Schema<'PlanOption'>[] | undefined,
+): PlanSelection {
+  const searchPlan = usePlan();
+  const { matchedOption } = useCachedSpaceSummary(space.id) ?? space;
+  const [selectedPlan, selectPlan] = useState<Schema<'Plan'>>();
+  // Starts from the card's option, which met the budget; the detail's own match ignores the budget.
+  const [selectedOptionId, selectOption] = useState(matchedOption?.planOptionId);
+
+  const allOptions = planOptions ?? listSummaryOptions(space, searchPlan);
+  const defaultOption = allOptions.find((option) => option.plan === searchPlan) ?? allOptions[0];
+  const plan = selectedPlan ?? defaultOption?.plan ?? searchPlan;
+  const options = allOptions.filter((option) => option.plan === plan);
+  const selectedOption =
+    options.find(({ id }) => id === selectedOptionId) ??
+    options.find(({ teamTotalInr }) => teamTotalInr !== null) ??
+    options[0];
+
+  return { plan, options, selectedOption, selectPlan, selectOption };
+}
