@@ -94,6 +94,14 @@ returns double precision immutable
 return (rating_avg * rating_count + 3.5 * 5) / (rating_count + 5)
   - case when type = 'virtual_office' then 5 else 0 end;
 
+create function calculate_lowest_total(seat_price_inr integer, flat_price_inr integer, team_size integer)
+returns bigint immutable
+return least(seat_price_inr * team_size::bigint, flat_price_inr);
+
+-- A space without a team total sorts after every space that has one.
+create function calculate_price_sort_key(team_total_inr bigint) returns double precision immutable
+return coalesce(team_total_inr::double precision, 1e15);
+
 create function calculate_amenity_mask(amenities text[]) returns integer immutable language plpgsql as $$
 declare
   amenity text;
@@ -139,23 +147,23 @@ create table search_entries (
   autovacuum_vacuum_insert_scale_factor = 0.01
 );
 
--- A page sorted by relevance or rating stops at its last row.
+-- Counts are index-only scans of these two. The first is small because its repeated keys are deduplicated,
+-- which an INCLUDE clause would prevent.
+create index search_entries_city_index
+  on search_entries (city_id, plan, min_team_size, max_team_size, type, lowercase_locality);
+create index search_entries_bounds_index on search_entries (plan, lat, lon, min_team_size, max_team_size);
+
+-- These return a page in order, so that the scan stops at its last row.
 create index search_entries_relevance_index
   on search_entries (city_id, plan, relevance_sort_key, space_id, min_team_size, max_team_size);
 create index search_entries_rating_index
   on search_entries (city_id, plan, rating_sort_key, space_id, min_team_size, max_team_size);
-
--- Counts and the other sorts read every match, in an index-only scan.
-create index search_entries_city_index on search_entries (city_id, plan, min_team_size, max_team_size)
-  include (
-    space_id, type, amenity_mask, rating_sort_key, unit_x, unit_y, unit_z,
-    lowercase_locality, seat_prices_inr, flat_prices_inr
-  );
-create index search_entries_bounds_index on search_entries (plan, lat, lon, min_team_size, max_team_size)
-  include (
-    space_id, type, amenity_mask, relevance_sort_key, rating_sort_key, unit_x, unit_y, unit_z,
-    lowercase_locality, seat_prices_inr, flat_prices_inr
-  );
+create index search_entries_bounds_relevance_index
+  on search_entries (plan, relevance_sort_key, space_id, lat, lon, min_team_size, max_team_size);
+-- The price order depends on the team size. This serves the default, a team of one.
+create index search_entries_price_index on search_entries (
+  city_id, plan, calculate_price_sort_key(calculate_lowest_total(seat_prices_inr[1], flat_prices_inr[1], 1)), space_id
+) where min_team_size <= 1;
 
 -- A range ends at each office's seat count, and the last one at the largest team that the space takes.
 create function list_team_size_ranges(space_id uuid, team_size_limit integer)

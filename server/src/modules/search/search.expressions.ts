@@ -3,11 +3,11 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Coordinates } from '../cities/coordinates.js';
 import { DEFAULT_TEAM_SIZE } from '../spaces/pricing.js';
+import type { Amenity } from '../spaces/space.schemas.js';
 import type { SearchQuery } from './search.schemas.js';
 
 type Condition = RawBuilder<SqlBool>;
 
-const UNPRICED_SORT_KEY = Number.MAX_SAFE_INTEGER;
 const COORDINATE_DECIMAL_COUNT = 7;
 
 function buildLowestPrice(
@@ -27,13 +27,19 @@ function buildMatchedTotal({
 }: SearchQuery): RawBuilder<number | null> {
   const seatPrice = buildLowestPrice('seat_prices_inr', Math.ceil(budgetMinInr / teamSize));
   const flatPrice = buildLowestPrice('flat_prices_inr', budgetMinInr);
-  return sql`least(${seatPrice} * ${teamSize}::bigint, ${flatPrice})`;
+  return sql`calculate_lowest_total(${seatPrice}, ${flatPrice}, ${teamSize})`;
 }
 
 function buildAreaCondition({ cityId, bounds }: SearchQuery): Condition {
   if (!bounds) return sql`city_id = ${cityId}`;
   const { south, west, north, east } = bounds;
   return sql`lat between ${south} and ${north} and lon between ${west} and ${east}`;
+}
+
+function buildAmenityCondition(amenities: Amenity[]): Condition {
+  const missingAmenityMask = sql`calculate_amenity_mask(${amenities}) & ~amenity_mask`;
+  // With "= 0" the planner expects almost no match, and sorts every row instead of reading an index in order.
+  return sql`${missingAmenityMask} < 1`;
 }
 
 export function buildSearchCondition(query: SearchQuery): Condition {
@@ -47,7 +53,7 @@ export function buildSearchCondition(query: SearchQuery): Condition {
     conditions.push(sql`lowercase_locality in (${sql.join(localities.map((name) => sql`lower(${name})`))})`);
   }
   if (types.length > 0) conditions.push(sql`type = any(${types})`);
-  if (amenities.length > 0) conditions.push(sql`calculate_amenity_mask(${amenities}) & ~amenity_mask = 0`);
+  if (amenities.length > 0) conditions.push(buildAmenityCondition(amenities));
   if (minRating) conditions.push(sql`rating_sort_key <= ${-minRating}`);
   if (budgetMaxInr !== undefined) conditions.push(sql`${buildMatchedTotal(query)} <= ${budgetMaxInr}`);
   else if (budgetMinInr) conditions.push(sql`${buildMatchedTotal(query)} is not null`);
@@ -70,7 +76,7 @@ export function buildSortKey(query: SearchQuery, origin: Coordinates): RawBuilde
     case 'rating':
       return sql`rating_sort_key`;
     case 'price':
-      return sql`coalesce(${buildMatchedTotal(query)}, ${UNPRICED_SORT_KEY})::double precision`;
+      return sql`calculate_price_sort_key(${buildMatchedTotal(query)})`;
     case 'distance':
       return buildDistanceSortKey(origin);
   }

@@ -16,7 +16,7 @@ function buildMatchCount(query: SearchQuery): RawBuilder<number> {
   return sql`(select count(*) from search_entries where ${buildSearchCondition(query)})`;
 }
 
-/** Returns up to `limit + 1` rows. Only the page's entries are joined to their spaces and options. */
+/** Returns up to `limit + 1` rows. Spaces and their options are read for the page's entries only. */
 export async function listSearchRows(
   database: Database,
   query: SearchQuery,
@@ -25,7 +25,10 @@ export async function listSearchRows(
   const sortKey = buildSortKey(query, origin);
   const isAfterCursor = query.cursor ? sql`(${sortKey}, space_id) > (${sql.join(query.cursor)})` : sql`true`;
   const { rows } = await sql<SearchRow>`
-    select ${buildSummaryRow(query)} as summary, sort_key, ${buildMatchCount(query)} as total_count
+    select
+      (select ${buildSummaryRow(query)} from spaces where id = page.space_id) as summary,
+      sort_key,
+      ${buildMatchCount(query)} as total_count
     from (
       select space_id, ${sortKey} as sort_key
       from search_entries
@@ -33,7 +36,6 @@ export async function listSearchRows(
       order by sort_key, space_id
       limit ${query.limit + 1}
     ) as page
-    join spaces on spaces.id = page.space_id
     order by sort_key, space_id
   `.execute(database);
   return rows;

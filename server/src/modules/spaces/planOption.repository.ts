@@ -35,16 +35,16 @@ function buildPriceColumns(teamSize?: number): RawBuilder<unknown> {
 }
 
 /**
- * The matched option of the enclosing query's `spaces` row: the lowest team total from `budgetMinInr` up,
- * or else the largest office. A maximum budget can exclude the space, but never changes this choice.
+ * The matched option of the enclosing query's `spaces` row, as a record: the lowest team total from
+ * `budgetMinInr` up, or else the largest office. A maximum budget never changes this choice.
  */
 export function buildMatchedOption({
   plan,
   teamSize,
   budgetMinInr = 0,
-}: OptionCriteria): RawBuilder<MatchedOptionRow | null> {
+}: OptionCriteria): RawBuilder<unknown> {
   return sql`(
-    select to_json(matched_option) from (
+    select matched_option from (
       select id as "planOptionId", ${buildPriceColumns(teamSize)}
       from plan_options
       where space_id = spaces.id and plan = ${plan} and not is_archived

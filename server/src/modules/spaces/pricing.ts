@@ -33,5 +33,5 @@ export function calculateEstimate({ teamTotalInr, gstIncluded }: TeamPrice, dura
 export function addTotalWithGst<Option extends TeamPrice>(
   option: Option,
 ): Option & { teamTotalWithGstInr: number | null } {
-  return { ...option, teamTotalWithGstInr: calculateEstimate(option, 1).totalInr };
+  return Object.assign({}, option, { teamTotalWithGstInr: calculateEstimate(option, 1).totalInr });
 }

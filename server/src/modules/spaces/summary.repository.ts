@@ -4,24 +4,22 @@ import type { Database } from '../../db/database.js';
 import { buildMatchedOption, type MatchedOptionRow, type OptionCriteria } from './planOption.repository.js';
 import type { SpaceSummary } from './space.schemas.js';
 
-type DerivedField = 'cardPhotoUrl' | 'distanceKm' | 'isDistanceFromCentre' | 'matchedOption';
+type DerivedField = 'distanceKm' | 'isDistanceFromCentre' | 'matchedOption';
 
 export interface SummaryRow extends Omit<SpaceSummary, DerivedField> {
-  coverPhotoUrl: string | null;
+  /** The first photo, still in its stored size. */
+  cardPhotoUrl: string | null;
   matchedOption: MatchedOptionRow | null;
 }
 
-/**
- * The summary of the enclosing query's `spaces` row. It is one JSON value because Node parses that
- * much faster than separate columns and arrays.
- */
+/** The summary of the enclosing query's `spaces` row, as one JSON value. */
 export function buildSummaryRow(criteria: OptionCriteria): RawBuilder<SummaryRow> {
   return sql`(
-    select to_json(summary) from (
+    select row_to_json(summary) from (
       select
         spaces.id, name, type, status, city_id as "cityId", locality, lat, lon, amenities,
         capacity_max as "capacityMax", rating_avg as "ratingAvg", rating_count as "ratingCount",
-        photos[1] as "coverPhotoUrl", ${buildMatchedOption(criteria)} as "matchedOption"
+        photos[1] as "cardPhotoUrl", ${buildMatchedOption(criteria)} as "matchedOption"
     ) as summary
   )`;
 }

@@ -9,14 +9,14 @@ import type { SpaceSummary, SummaryContext } from './space.schemas.js';
 import { listSummaryRows, type SummaryRow } from './summary.repository.js';
 
 export function buildSummary(row: SummaryRow, origin: DistanceOrigin): SpaceSummary {
-  const { coverPhotoUrl, matchedOption, ...columns } = row;
-  return {
-    ...columns,
-    cardPhotoUrl: coverPhotoUrl && getCardPhotoUrl(coverPhotoUrl),
+  const { cardPhotoUrl, matchedOption } = row;
+  // In Node 20, a spread followed by new keys is much slower, which shows on a page of 200 pins.
+  return Object.assign({}, row, {
+    cardPhotoUrl: cardPhotoUrl && getCardPhotoUrl(cardPhotoUrl),
     distanceKm: Math.round(calculateDistanceKm(origin, row) * 100) / 100,
     isDistanceFromCentre: origin.isCityCentre,
     matchedOption: matchedOption && addTotalWithGst(matchedOption),
-  };
+  });
 }
 
 /**
