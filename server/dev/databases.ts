@@ -23,7 +23,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
 }
 
 /** Runs `action` on the maintenance database of the server that holds `databaseUrl`. */
-export async function runOnMaintenanceDatabase(
+async function runOnMaintenanceDatabase(
   databaseUrl: string,
   action: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {
@@ -52,6 +52,14 @@ export async function createDatabaseIfMissing(databaseUrl: string, templateUrl?:
     await client.query(
       `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
+  });
+}
+
+/** Runs `action` while no other process runs one for `databaseUrl`, which need not exist yet. */
+export async function runExclusively(databaseUrl: string, action: () => Promise<void>): Promise<void> {
+  await runOnMaintenanceDatabase(databaseUrl, async (client) => {
+    await client.query('select pg_advisory_lock(hashtext($1))', [getDatabaseName(databaseUrl)]);
+    await action();
   });
 }
 

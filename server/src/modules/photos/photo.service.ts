@@ -1,5 +1,6 @@
-import { createHash } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -12,17 +13,25 @@ const PHOTO_VARIANTS: { size: PhotoSize; maxEdgePixels: number }[] = [
   { size: 'gallery', maxEdgePixels: 1800 },
 ];
 
+async function writeVariant(image: Buffer, maxEdgePixels: number, filePath: string): Promise<void> {
+  // Renaming is atomic, so no instance ever serves a partly written file.
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await sharp(image)
+    .autoOrient()
+    .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
+    .webp()
+    .toFile(temporaryPath);
+  await rename(temporaryPath, filePath);
+}
+
 /** Stores `image` upright, without metadata, as WebP in each size. Returns the URL of the gallery size. */
 export async function storePhoto(photoDirectory: string, image: Buffer): Promise<string> {
   // A content hash as the id makes each URL immutable.
   const photoId = createHash('sha256').update(image).digest('hex').slice(0, PHOTO_ID_LENGTH);
   await mkdir(photoDirectory, { recursive: true });
   for (const { size, maxEdgePixels } of PHOTO_VARIANTS) {
-    await sharp(image)
-      .autoOrient()
-      .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
-      .webp()
-      .toFile(path.join(photoDirectory, getPhotoFileName(photoId, size)));
+    const filePath = path.join(photoDirectory, getPhotoFileName(photoId, size));
+    if (!existsSync(filePath)) await writeVariant(image, maxEdgePixels, filePath);
   }
   return getPhotoUrl(photoId, 'gallery');
 }
