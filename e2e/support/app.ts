@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { BENGALURU } from '../../dev/mock-api/records/discovery';
 import type { Session, TestApi } from './TestApi';
 
 const PHONE_INSETS = { top: 47, bottom: 24 };
@@ -10,12 +11,12 @@ export interface OpenAppOptions {
   session?: Session;
   /** A deep link, such as `/app/spaces/1`. */
   path?: string;
-  /** The initial state of persisted stores, by store name. */
+  /** The initial state of persisted stores, by store name. `{ search: {} }` is a fresh install. */
   stores?: Record<string, object>;
 }
 
 function buildStorageItems({ session, stores }: OpenAppOptions) {
-  const states = { ...stores };
+  const states = { search: { city: BENGALURU }, ...stores };
   const items: Record<string, string> = {};
   if (session) {
     items.sessionToken = session.token;

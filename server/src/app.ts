@@ -7,6 +7,7 @@ import { createNotFoundError } from './http/apiError.js';
 import { createApiRouter } from './http/apiRouter.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
+import { createLinkRouter } from './modules/links/link.routes.js';
 import { createPhotoRouter } from './modules/photos/photo.routes.js';
 import { apiRoutes } from './routes.js';
 
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies, entryPointHandler?: Reques
   if (entryPointHandler) app.use(entryPointHandler);
   app.use(createApiRouter(apiRoutes, dependencies));
   app.use(createPhotoRouter(config.photoDirectory));
+  app.use(createLinkRouter(config.mobileApp));
 
   app.use((request) => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);

@@ -4,6 +4,7 @@ import type { Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import type { Database } from './db/database.js';
 import type { Mailer } from './gateways/mailer.js';
+import type { PushGateway } from './gateways/pushGateway.js';
 import type { SmsGateway } from './gateways/smsGateway.js';
 import type { RateLimiter } from './http/rateLimiter.js';
 import type { Realtime } from './realtime/realtime.js';
@@ -21,4 +22,5 @@ export interface Dependencies extends Gateways {
   logger: Logger;
   rateLimiter: RateLimiter;
   realtime: Realtime;
+  pushGateway: PushGateway;
 }

@@ -1,6 +1,26 @@
 import type { Route } from './http/route.js';
+import { searchRoutes } from './modules/search/search.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { cityRoutes } from './modules/cities/city.routes.js';
+import { enquiryRoutes } from './modules/enquiries/enquiry.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { pushRoutes } from './modules/pushes/push.routes.js';
+import { recentRoutes } from './modules/recent/recent.routes.js';
+import { reviewRoutes } from './modules/reviews/review.routes.js';
+import { savedRoutes } from './modules/saved/saved.routes.js';
+import { spaceRoutes } from './modules/spaces/space.routes.js';
 import { userRoutes } from './modules/users/user.routes.js';
 
-export const apiRoutes: Route[] = [...healthRoutes, ...authRoutes, ...userRoutes];
+export const apiRoutes: Route[] = [
+  ...searchRoutes,
+  ...authRoutes,
+  ...cityRoutes,
+  ...enquiryRoutes,
+  ...healthRoutes,
+  ...pushRoutes,
+  ...recentRoutes,
+  ...reviewRoutes,
+  ...savedRoutes,
+  ...spaceRoutes,
+  ...userRoutes,
+];

@@ -13,6 +13,7 @@ import { assertDatabaseIsMigrated } from './db/migrations.js';
 import type { Dependencies, Gateways } from './dependencies.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { startWorker } from './jobs/worker.js';
+import { createStoredPushGateway } from './modules/pushes/storedPushGateway.js';
 import { createRealtime } from './realtime/realtime.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { getListeningPort } from './utils/port.js';
@@ -41,6 +42,7 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
 
   const database = createDatabase(pool);
   const socketServer = createSocketServer(pool, logger, { database, clock });
+  const realtime = createRealtime(socketServer);
   const dependencies: Dependencies = {
     ...gateways,
     config,
@@ -48,7 +50,8 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
     clock,
     logger,
     rateLimiter: createRateLimiter(pool, config.hashSecret),
-    realtime: createRealtime(socketServer),
+    realtime,
+    pushGateway: createStoredPushGateway({ database, clock, realtime }),
   };
 
   const httpServer = createServer(createApp(dependencies, options.createEntryPointHandler?.(dependencies)));

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ConnectivityListener } from './ConnectivityListener';
+import { DevicePositionListener } from './DevicePositionListener';
+import { DeviceRegistrationListener } from './DeviceRegistrationListener';
+import { NotificationTrayListener } from './NotificationTrayListener';
+import { RealtimeListener } from './RealtimeListener';
+import { RecentViewsListener } from './RecentViewsListener';
 import { SessionExpiryListener } from './SessionExpiryListener';
 
 /** Rendered after the navigator, so that a listener's first effect can already navigate. */
@@ -9,6 +14,11 @@ export function AppListeners(): ReactElement {
     <>
       <ConnectivityListener />
       <SessionExpiryListener />
+      <RealtimeListener />
+      <DeviceRegistrationListener />
+      <NotificationTrayListener />
+      <RecentViewsListener />
+      <DevicePositionListener />
     </>
   );
 }

@@ -1,7 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { CompareScreen } from '@/screens/compare/CompareScreen';
+import { GalleryScreen } from '@/screens/detail/GalleryScreen';
+import { SpaceDetailScreen } from '@/screens/detail/SpaceDetailScreen';
+import { CityListScreen } from '@/screens/discovery/CityListScreen';
+import { ResultsScreen } from '@/screens/discovery/ResultsScreen';
+import { EnquiryFormScreen } from '@/screens/enquiries/EnquiryFormScreen';
+import { EnquirySentScreen } from '@/screens/enquiries/EnquirySentScreen';
+import { EnquiryThreadScreen } from '@/screens/enquiries/EnquiryThreadScreen';
+import { ReviewFormScreen } from '@/screens/reviews/ReviewFormScreen';
+import { ReviewsScreen } from '@/screens/reviews/ReviewsScreen';
+
 import type { RootStackParamList } from './routes';
+import { fadeOptions, modalOptions, slideUpOptions } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -10,6 +23,17 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="CityList" component={CityListScreen} />
+      <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="EnquiryForm" component={EnquiryFormScreen} options={slideUpOptions} />
+      <Stack.Screen name="EnquirySent" component={EnquirySentScreen} options={fadeOptions} />
+      <Stack.Screen name="EnquiryThread" component={EnquiryThreadScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={modalOptions} />
+      <Stack.Screen name="SpaceDetail" component={SpaceDetailScreen} />
+      <Stack.Screen name="Gallery" component={GalleryScreen} options={fadeOptions} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="ReviewForm" component={ReviewFormScreen} options={slideUpOptions} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useUnreadEnquiryCount } from '@/hooks/useEnquiries';
 import { HomeScreen } from '@/screens/discovery/HomeScreen';
+import { OnboardingScreen } from '@/screens/discovery/OnboardingScreen';
+import { EnquiriesScreen } from '@/screens/enquiries/EnquiriesScreen';
+import { SavedScreen } from '@/screens/saved/SavedScreen';
+import { useSearchStore } from '@/store/search.store';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -9,9 +14,16 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const hasCity = useSearchStore((state) => state.city !== null);
+  const unreadCount = useUnreadEnquiryCount();
+
+  // Onboarding replaces the tabs only, so that a link on a fresh install still opens above it.
+  if (!hasCity) return <OnboardingScreen />;
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Enquiries" component={EnquiriesScreen} options={{ tabBarBadge: unreadCount }} />
     </Tab.Navigator>
   );
 }

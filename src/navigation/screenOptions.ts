@@ -1,13 +1,8 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
-import { colors, radii } from '@/theme';
-
 export const modalOptions: NativeStackNavigationOptions = { presentation: 'modal' };
 
-export const formSheetOptions: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
-  sheetAllowedDetents: [0.92],
-  sheetCornerRadius: radii.sheet,
-  sheetGrabberVisible: true,
-  contentStyle: { backgroundColor: colors.surface },
-};
+/** Enters like a modal but stays a card, so that another card can replace it. */
+export const slideUpOptions: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+
+export const fadeOptions: NativeStackNavigationOptions = { animation: 'fade' };

@@ -4,9 +4,11 @@ import type { Schema } from '@/api/types';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParamList, TabParamList } from '@/navigation/routes';
 import { isTabName } from '@/navigation/TabBarItem';
+import { useSearchStore } from '@/store/search.store';
 import { startSession } from '@/store/session.store';
 
 import { App } from '../../App';
+import { BENGALURU } from '../../dev/mock-api/records/discovery';
 import { createSession } from '../../dev/mock-api/sessions';
 import { createFakeServices, type FakeServices } from './fakes';
 import { mockApi } from './mockApi';
@@ -17,13 +19,20 @@ interface RenderOptions {
   /** The signed-in user; the default is a guest. */
   user?: Schema<'User'>;
   services?: FakeServices;
+  /** The chosen city; null is a fresh install. */
+  city?: Schema<'City'> | null;
 }
 
 export async function signIn(services: FakeServices, user: Schema<'User'>) {
   await startSession(services, createSession(mockApi.records, user));
 }
 
-export async function renderApp({ user, services = createFakeServices() }: RenderOptions = {}) {
+export async function renderApp({
+  user,
+  services = createFakeServices(),
+  city = BENGALURU,
+}: RenderOptions = {}) {
+  useSearchStore.setState({ city });
   if (user) await signIn(services, user);
 
   render(<App services={services} apiUrl={mockApi.url} />);

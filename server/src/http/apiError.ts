@@ -22,6 +22,7 @@ export const STATUS_BY_ERROR_CODE = {
   code_limit_reached: 429,
   network_code_limit_reached: 429,
   wrong_code_limit_reached: 429,
+  passkey_limit_reached: 429,
   enquiry_limit_reached: 429,
   message_limit_reached: 429,
   assistant_turn_limit_reached: 429,

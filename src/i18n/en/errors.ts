@@ -27,6 +27,7 @@ export const errors = {
     code_limit_reached: 'You can ask for 5 codes in 15 minutes.',
     network_code_limit_reached: 'Too many codes were requested from your network.',
     wrong_code_limit_reached: 'Too many wrong codes were entered today.',
+    passkey_limit_reached: 'You can add 10 passkeys a day.',
     enquiry_limit_reached: 'You can send 20 enquiries a day.',
     message_limit_reached: 'You can send 30 messages a minute.',
     assistant_turn_limit_reached: 'You have used today’s 30 assistant searches.',
