@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { CodeEntry } from '@/api/auth.api';
 import { getErrorMessage } from '@/api/errorMessage';
 import { hasErrorCode } from '@/api/errors';
 import { i18n } from '@/i18n';
 import { CODE_LENGTH, parseCodeInput } from '@/utils/oneTimeCode';
+
+import type { CodeActions } from './useIdentifierStep';
 
 interface CodeStep {
   code: string;
@@ -17,7 +18,7 @@ interface CodeStep {
   submitCode: () => void;
 }
 
-export function useCodeStep(identifier: string, verifyCode: (entry: CodeEntry) => Promise<void>): CodeStep {
+export function useCodeStep(identifier: string, { verifyCode }: CodeActions): CodeStep {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { mutate, isPending, isSuccess } = useMutation({

@@ -1,9 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { CodeEntry } from '@/api/auth.api';
 import { parseIdentifier, type IdentityKind } from '@/utils/identifier';
 
+export interface CodeActions {
+  requestCode: (identifier: string) => Promise<void>;
+  verifyCode: (entry: CodeEntry) => Promise<void>;
+}
+
 export interface IdentifierStep {
+  actions: CodeActions;
   kind: IdentityKind;
   text: string;
   isInvalid: boolean;
@@ -19,14 +26,11 @@ export interface IdentifierStep {
 }
 
 /** The first step of verifying an identifier. Its state outlives the form, for "Change number". */
-export function useIdentifierStep(
-  initialKind: IdentityKind,
-  requestCode: (identifier: string) => Promise<void>,
-): IdentifierStep {
+export function useIdentifierStep(initialKind: IdentityKind, actions: CodeActions): IdentifierStep {
   const [kind, setKind] = useState(initialKind);
   const [textByKind, setTextByKind] = useState({ phone: '', email: '' });
   const [isInvalid, setIsInvalid] = useState(false);
-  const sendMutation = useMutation({ mutationFn: requestCode });
+  const sendMutation = useMutation({ mutationFn: actions.requestCode });
 
   function resetStep(): void {
     setIsInvalid(false);
@@ -50,6 +54,7 @@ export function useIdentifierStep(
   }
 
   return {
+    actions,
     kind,
     text: textByKind[kind],
     isInvalid,

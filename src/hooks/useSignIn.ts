@@ -1,19 +1,23 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { verifySignInCode, type CodeEntry } from '@/api/auth.api';
+import { requestSignInCode, verifySignInCode, type CodeEntry } from '@/api/auth.api';
 import { requestAssertionOptions, verifyAssertion } from '@/api/passkey.api';
 import { usePlatformServices } from '@/platform';
 import { offerPasskey } from '@/store/passkeyOffer.store';
 import { startSession } from '@/store/session.store';
 
-export function useCodeSignIn(): (entry: CodeEntry) => Promise<void> {
+import { useIdentifierStep, type IdentifierStep } from './useIdentifierStep';
+
+export function useCodeSignIn(): IdentifierStep {
   const services = usePlatformServices();
 
-  return async (entry) => {
+  async function signInWithCode(entry: CodeEntry): Promise<void> {
     const session = await verifySignInCode(entry);
     await startSession(services, session);
     offerPasskey(session.user.id);
-  };
+  }
+
+  return useIdentifierStep('phone', { requestCode: requestSignInCode, verifyCode: signInWithCode });
 }
 
 /** The mutation's result is false when the user cancels the prompt. */

@@ -18,3 +18,7 @@ export function offerPasskey(userId: string): void {
 export function declinePasskeyOffer(): void {
   usePasskeyOfferStore.setState({ isDeclined: true });
 }
+
+export function clearPasskeyOffer(): void {
+  usePasskeyOfferStore.setState({ offeredUserId: null });
+}

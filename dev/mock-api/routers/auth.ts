@@ -1,20 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import { Router } from 'express';
 
 import type { RequestBody, Schema } from '@/api/types';
 
 import { MockApiError } from '../errors';
 import type { MockRecords } from '../records';
-import { buildUser, MOCK_SIGN_IN_CODE } from '../records/auth';
+import { buildIdentity, buildUser, MOCK_SIGN_IN_CODE } from '../records/auth';
 import { createSession, getBearerToken, requireUser } from '../sessions';
+import { createPasskeyRouter } from './passkeys';
+import { createProfileRouter } from './profile';
 
 function findOrBuildUser({ users }: MockRecords, identifier: string): Schema<'User'> {
   const user = users.find(({ identities }) =>
     identities.some((identity) => identity.identifier === identifier),
   );
-  const kind = identifier.includes('@') ? 'email' : 'phone';
-  return user ?? buildUser({ identities: [{ id: randomUUID(), kind, identifier }] });
+  return user ?? buildUser({ identities: [buildIdentity(identifier)] });
 }
 
 export function createAuthRouter(records: MockRecords): Router {
@@ -36,9 +35,5 @@ export function createAuthRouter(records: MockRecords): Router {
     response.sendStatus(204);
   });
 
-  router.get('/me', (request, response) => {
-    response.json(requireUser(records, request));
-  });
-
-  return router;
+  return router.use(createProfileRouter(records), createPasskeyRouter(records));
 }

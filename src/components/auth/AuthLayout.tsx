@@ -8,6 +8,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 
+/** Fits a field, its error and the submit button beneath it. */
+const CARET_CLEARANCE = 132;
+
 interface AuthLayoutProps {
   title: string;
   footnote: string;
@@ -28,7 +31,7 @@ export function AuthLayout({
   return (
     <Screen>
       <ScreenHeader onBack={onBack} onClose={onClose} />
-      <FormScrollView>
+      <FormScrollView caretClearance={CARET_CLEARANCE}>
         {hasLogo && <Logo size={64} hasTile />}
         <Typography variant="display" role="heading" numberOfLines={4} style={styles.title}>
           {title}

@@ -4,15 +4,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CodeEntry } from '@/api/auth.api';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/ui/Button';
 import { InlineButton } from '@/components/ui/InlineButton';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
 import { useCodeStep } from '@/hooks/useCodeStep';
+import type { IdentifierStep } from '@/hooks/useIdentifierStep';
 import { spacing } from '@/theme';
-import type { IdentityKind } from '@/utils/identifier';
 import { formatPhoneNumber } from '@/utils/phone';
 
 import { AuthLayout } from './AuthLayout';
@@ -20,30 +19,22 @@ import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 
 interface CodeVerificationProps {
-  kind: IdentityKind;
   recipient: string;
-  requestCode: (identifier: string) => Promise<void>;
-  verifyCode: (entry: CodeEntry) => Promise<void>;
-  onChangeRecipient: () => void;
+  identifierStep: IdentifierStep;
 }
 
-/** The second step of verifying an identifier. It closes its screen once `verifyCode` succeeds. */
-export function CodeVerification({
-  kind,
-  recipient,
-  requestCode,
-  verifyCode,
-  onChangeRecipient,
-}: CodeVerificationProps): ReactElement {
+/** The second step of verifying an identifier. It closes its screen once the code is accepted. */
+export function CodeVerification({ recipient, identifierStep }: CodeVerificationProps): ReactElement {
+  const { kind, actions, resetStep } = identifierStep;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { code, errorMessage, isVerifying, isVerified, changeText, submitCode } = useCodeStep(
     recipient,
-    verifyCode,
+    actions,
   );
   const [resendCount, setResendCount] = useState(0);
   const resendMutation = useMutation({
-    mutationFn: () => requestCode(recipient),
+    mutationFn: () => actions.requestCode(recipient),
     onSuccess: () => {
       changeText('');
       setResendCount(resendCount + 1);
@@ -51,7 +42,7 @@ export function CodeVerification({
   });
 
   // Android's back button and the dismiss gesture return to the first step.
-  usePreventRemove(!isVerifying && !isVerified, onChangeRecipient);
+  usePreventRemove(!isVerifying && !isVerified, resetStep);
 
   useEffect(() => {
     if (isVerified) navigation.goBack();
@@ -59,7 +50,7 @@ export function CodeVerification({
 
   // Unmounting during verification would leave the screen open after a success.
   function changeRecipient(): void {
-    if (!isVerifying) onChangeRecipient();
+    if (!isVerifying) resetStep();
   }
 
   return (

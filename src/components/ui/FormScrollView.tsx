@@ -7,14 +7,16 @@ import { spacing } from '@/theme';
 import { BottomBar, type BottomBarProps } from './BottomBar';
 import { BottomInset } from './BottomInset';
 
-/** Distance kept visible beneath the caret, for the field's frame and its error. */
-const CARET_CLEARANCE = 56;
+/** Fits a field's frame and its error. */
+const DEFAULT_CARET_CLEARANCE = 56;
 
 interface FormScrollViewProps {
   children: ReactNode;
   /** Content of a BottomBar that stays above the keyboard. */
   footer?: ReactNode;
   footerVariant?: BottomBarProps['variant'];
+  /** Distance kept visible beneath the caret while the keyboard is open. */
+  caretClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function FormScrollView({
   children,
   footer,
   footerVariant,
+  caretClearance = DEFAULT_CARET_CLEARANCE,
   contentStyle,
 }: FormScrollViewProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
@@ -29,7 +32,7 @@ export function FormScrollView({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CARET_CLEARANCE}
+        bottomOffset={footerHeight + caretClearance}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

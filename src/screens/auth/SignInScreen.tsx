@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { requestSignInCode } from '@/api/auth.api';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { CodeVerification } from '@/components/auth/CodeVerification';
 import { IdentifierForm } from '@/components/auth/IdentifierForm';
 import { PasskeySignIn } from '@/components/auth/PasskeySignIn';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
-import { useIdentifierStep } from '@/hooks/useIdentifierStep';
 import { useCodeSignIn } from '@/hooks/useSignIn';
 import type { RootScreenProps } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform';
@@ -16,19 +14,10 @@ import { usePlatformServices } from '@/platform';
 export function SignInScreen({ route, navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { passkeys } = usePlatformServices();
-  const identifierStep = useIdentifierStep('phone', requestSignInCode);
-  const signInWithCode = useCodeSignIn();
+  const identifierStep = useCodeSignIn();
 
   if (identifierStep.recipient) {
-    return (
-      <CodeVerification
-        kind={identifierStep.kind}
-        recipient={identifierStep.recipient}
-        requestCode={requestSignInCode}
-        verifyCode={signInWithCode}
-        onChangeRecipient={identifierStep.resetStep}
-      />
-    );
+    return <CodeVerification recipient={identifierStep.recipient} identifierStep={identifierStep} />;
   }
   return (
     <AuthLayout

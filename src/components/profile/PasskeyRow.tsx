@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schema } from '@/api/types';
+import { ListRow } from '@/components/ui/ListRow';
+import { useRemovePasskey } from '@/hooks/usePasskeys';
+import { formatCalendarDate, getDateInIndia } from '@/utils/date';
+
+import { RemoveButton } from './RemoveButton';
+
+function formatDate(instant: string): string {
+  return formatCalendarDate(getDateInIndia(instant), 'dayMonthYear');
+}
+
+export function PasskeyRow({ passkey }: { passkey: Schema<'Passkey'> }): ReactElement {
+  const { t } = useTranslation();
+  const removeMutation = useRemovePasskey();
+  const name = passkey.providerName ?? t('profile.passkeys.unnamed');
+  const lines = [
+    t('profile.passkeys.addedOn', { date: formatDate(passkey.createdAt) }),
+    passkey.lastUsedAt && t('profile.passkeys.lastUsedOn', { date: formatDate(passkey.lastUsedAt) }),
+  ];
+
+  return (
+    <ListRow
+      icon="finger-print"
+      label={name}
+      description={lines.filter(Boolean).join('\n')}
+      trailing={
+        <RemoveButton
+          itemId={passkey.id}
+          itemLabel={name}
+          title={t('profile.passkeys.removeTitle')}
+          message={t('profile.passkeys.removeMessage')}
+          mutation={removeMutation}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Typography } from '@/components/ui/Typography';
+import { colors, radii, spacing } from '@/theme';
+import { formatPhoneNumber } from '@/utils/phone';
+import { joinLabels } from '@/utils/spaceLabels';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contact = user.phone ? formatPhoneNumber(user.phone).replaceAll(' ', NO_BREAK_SPACE) : user.email;
+
+  return (
+    <View style={styles.header}>
+      <Avatar name={user.name} size="large" background="accent" />
+      <View style={styles.text}>
+        <Typography variant="title" color="textOnPrimary" role="heading" numberOfLines={2}>
+          {user.name || t('profile.unnamed')}
+        </Typography>
+        <Typography variant="small" color="textOnPrimarySecondary" numberOfLines={3}>
+          {joinLabels([user.company, contact].filter((label) => label !== null))}
+        </Typography>
+      </View>
+      <IconButton
+        icon="create-outline"
+        variant="onPrimary"
+        accessibilityLabel={t('profile.edit.title')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xxl,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.primary,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { IconButton } from '@/components/ui/IconButton';
+
+interface RemoveButtonProps {
+  itemId: string;
+  itemLabel: string;
+  title: string;
+  message: string;
+  mutation: UseMutationResult<unknown, Error, string>;
+}
+
+/** Asks for confirmation, then runs `mutation` with `itemId`. */
+export function RemoveButton({
+  itemId,
+  itemLabel,
+  title,
+  message,
+  mutation,
+}: RemoveButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConfirmation(): void {
+    mutation.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        size="small"
+        color="danger"
+        accessibilityLabel={t('common.remove', { label: itemLabel })}
+        onPress={openConfirmation}
+      />
+      <ConfirmationSheet
+        isDestructive
+        isVisible={isConfirming}
+        title={title}
+        message={message}
+        confirmLabel={t('profile.remove')}
+        isBusy={mutation.isPending}
+        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
+        onConfirm={() => mutation.mutate(itemId)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { CodeEntry } from '@/api/auth.api';
+import type { Schema } from '@/api/types';
+import { addIdentity, removeIdentity, requestIdentityCode } from '@/api/user.api';
+import { i18n } from '@/i18n';
+import { showToast } from '@/store/toast.store';
+import type { IdentityKind } from '@/utils/identifier';
+import { formatPhoneNumber } from '@/utils/phone';
+
+import { useIdentifierStep, type IdentifierStep } from './useIdentifierStep';
+import { storeChangedUser } from './useProfile';
+
+async function verifyNewIdentity(entry: CodeEntry): Promise<void> {
+  await storeChangedUser(await addIdentity(entry));
+  showToast({
+    message: i18n.t('profile.identities.added', { identifier: formatPhoneNumber(entry.identifier) }),
+  });
+}
+
+export function useAddIdentity(kind: IdentityKind): IdentifierStep {
+  return useIdentifierStep(kind, { requestCode: requestIdentityCode, verifyCode: verifyNewIdentity });
+}
+
+export function useRemoveIdentity(): UseMutationResult<Schema<'User'>, Error, string> {
+  return useMutation({ mutationFn: removeIdentity, onSuccess: storeChangedUser });
+}

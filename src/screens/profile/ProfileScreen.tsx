@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import { AccountSection } from '@/components/profile/AccountSection';
+import { PasskeyOffer } from '@/components/profile/PasskeyOffer';
+import { ProfileSummary } from '@/components/profile/ProfileSummary';
+import { SearchDefaultsSection } from '@/components/profile/SearchDefaultsSection';
+import { SessionSection } from '@/components/profile/SessionSection';
+import { SettingsScrollView } from '@/components/profile/SettingsScrollView';
+import { SignedOutProfile } from '@/components/profile/SignedOutProfile';
+import { LargeTitle } from '@/components/ui/LargeTitle';
+import { Screen } from '@/components/ui/Screen';
+import { Typography } from '@/components/ui/Typography';
+import { refreshCurrentUser } from '@/hooks/useProfile';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useCurrentUser } from '@/store/session.store';
+
+import { version } from '../../../package.json';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const refreshProps = usePullToRefresh(refreshCurrentUser);
+
+  if (!user) {
+    return (
+      <Screen>
+        <LargeTitle title={t('profile.title')} />
+        <SignedOutProfile />
+      </Screen>
+    );
+  }
+  return (
+    <Screen topColor="primary">
+      <ProfileSummary user={user} />
+      <SettingsScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+        <PasskeyOffer />
+        <SearchDefaultsSection user={user} />
+        <AccountSection user={user} />
+        <SessionSection />
+        <Typography variant="caption" color="textSecondary" align="center">
+          {t('profile.version', { version })}
+        </Typography>
+      </SettingsScrollView>
+    </Screen>
+  );
+}
