@@ -1,6 +1,5 @@
-import { acquireTransactionLock } from '../../db/locks.js';
 import type { Dependencies } from '../../dependencies.js';
-import { findUserIdByIdentifier, insertIdentity } from '../users/identity.repository.js';
+import { insertIdentity, lockIdentifier } from '../users/identity.repository.js';
 import { insertUser } from '../users/user.repository.js';
 import { getUser } from '../users/user.service.js';
 import type { SignInResult } from './auth.schemas.js';
@@ -11,8 +10,7 @@ import { createSessionToken } from './session.service.js';
 
 function findOrCreateUserId({ database, clock }: Dependencies, identifier: string): Promise<string> {
   return database.transaction().execute(async (transaction) => {
-    await acquireTransactionLock(transaction, `identity:${identifier}`);
-    const existingUserId = await findUserIdByIdentifier(transaction, identifier);
+    const existingUserId = await lockIdentifier(transaction, identifier);
     if (existingUserId) return existingUserId;
 
     const createdAt = clock.getNow();

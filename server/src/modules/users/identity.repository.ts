@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { acquireTransactionLock } from '../../db/locks.js';
 import { getIdentityKind } from '../auth/identifier.js';
 import type { Identity } from './user.schemas.js';
 
@@ -36,4 +37,22 @@ export function listIdentities(database: Database, userId: string): Promise<Iden
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
+}
+
+export function findIdentity(database: Database, identityId: string): Promise<Identity | undefined> {
+  return database
+    .selectFrom('identities')
+    .select(['id', 'kind', 'identifier'])
+    .where('id', '=', identityId)
+    .executeTakeFirst();
+}
+
+/** Returns the id of the user who holds `identifier`, and blocks other claims until the transaction ends. */
+export async function lockIdentifier(transaction: Database, identifier: string): Promise<string | undefined> {
+  await acquireTransactionLock(transaction, `identity:${identifier}`);
+  return findUserIdByIdentifier(transaction, identifier);
+}
+
+export async function deleteIdentity(database: Database, identityId: string): Promise<void> {
+  await database.deleteFrom('identities').where('id', '=', identityId).execute();
 }

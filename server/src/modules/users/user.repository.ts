@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Users } from '../../db/schema.js';
@@ -11,4 +11,35 @@ export async function insertUser(database: Database, user: Insertable<Users>): P
 
 export function findUserRow(database: Database, userId: string): Promise<Selectable<Users> | undefined> {
   return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+}
+
+export function lockUserRow(transaction: Database, userId: string): Promise<Selectable<Users> | undefined> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function updateUserRow(
+  database: Database,
+  userId: string,
+  changes: Updateable<Users>,
+): Promise<void> {
+  await database.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
+
+/** Foreign keys delete or anonymise the rows that refer to the user. */
+export async function deleteUserRow(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** Pauses the live spaces. A draft stays a draft, because a paused space is visible by its link. */
+export async function unassignOperatorSpaces(database: Database, operatorId: string): Promise<void> {
+  await database
+    .updateTable('spaces')
+    .set({ operatorId: null, status: sql`case status when 'live' then 'paused' else status end` })
+    .where('operatorId', '=', operatorId)
+    .execute();
 }

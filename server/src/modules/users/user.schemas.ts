@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { planSchema, roleSchema, timestampSchema } from '../../http/common.schemas.js';
+import {
+  createTextSchema,
+  phoneSchema,
+  planSchema,
+  roleSchema,
+  timestampSchema,
+} from '../../http/common.schemas.js';
+import { cityIdSchema } from '../cities/city.schemas.js';
+
+const MAX_NAME_LENGTH = 100;
 
 const identitySchema = z
   .object({ id: z.guid(), kind: z.enum(['email', 'phone']), identifier: z.string() })
@@ -22,5 +31,21 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const profileChangesSchema = z
+  .object({
+    name: createTextSchema(MAX_NAME_LENGTH).min(1),
+    phone: phoneSchema.nullable(),
+    company: createTextSchema(MAX_NAME_LENGTH)
+      .transform((company) => company || null)
+      .nullable(),
+    defaultCityId: cityIdSchema.nullable(),
+    defaultPlan: planSchema,
+  })
+  .partial();
+
+export const signInMethodSchema = z.enum(['email', 'phone', 'passkey']);
+
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+export type SignInMethod = z.output<typeof signInMethodSchema>;
 export type Identity = z.output<typeof identitySchema>;
 export type User = z.output<typeof userSchema>;

@@ -1,9 +1,12 @@
+import type { Selectable } from 'kysely';
+
 import type { Database } from '../../db/database.js';
-import type { IdentityKind } from '../../db/schema.js';
-import { createNotFoundError } from '../../http/apiError.js';
+import type { IdentityKind, Users } from '../../db/schema.js';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/apiError.js';
+import { listCityRows } from '../cities/city.repository.js';
 import { listIdentities } from './identity.repository.js';
-import { findUserRow } from './user.repository.js';
-import type { Identity, User } from './user.schemas.js';
+import { findUserRow, lockUserRow, updateUserRow } from './user.repository.js';
+import type { Identity, ProfileChanges, User } from './user.schemas.js';
 
 /** Returns the address that notifications of `kind` go to: the newest of `identities`. */
 export function getNotificationAddress(identities: Identity[], kind: IdentityKind): string | null {
@@ -15,4 +18,27 @@ export async function getUser(database: Database, userId: string): Promise<User>
   if (!userRow) throw createNotFoundError('user', userId);
   const identities = await listIdentities(database, userId);
   return { ...userRow, email: getNotificationAddress(identities, 'email'), identities };
+}
+
+/** Serialises one user's writes, so that none follows the account's deletion. */
+export async function lockUser(transaction: Database, userId: string): Promise<Selectable<Users>> {
+  const userRow = await lockUserRow(transaction, userId);
+  if (!userRow) throw new ApiError('unauthenticated', `user ${userId} was deleted`);
+  return userRow;
+}
+
+async function assertValidDefaultCity(database: Database, cityId: string): Promise<void> {
+  const cities = await listCityRows(database);
+  if (cities.some(({ id }) => id === cityId)) return;
+  throw createValidationError({ defaultCityId: `must identify a city, received ${cityId}` });
+}
+
+export async function updateProfile(
+  database: Database,
+  userId: string,
+  changes: ProfileChanges,
+): Promise<User> {
+  if (changes.defaultCityId) await assertValidDefaultCity(database, changes.defaultCityId);
+  if (Object.keys(changes).length > 0) await updateUserRow(database, userId, changes);
+  return getUser(database, userId);
 }
