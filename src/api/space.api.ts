@@ -13,9 +13,12 @@ export async function getSpace(
 }
 
 export async function listSpaceSummaries(
-  params: QueryParams<'/space-summaries'>,
+  ids: string[],
+  params: Omit<QueryParams<'/space-summaries'>, 'ids'>,
 ): Promise<Schema<'SpaceSummary'>[]> {
-  const { data } = await apiClient.get<Schema<'SpaceSummaryList'>>('/space-summaries', { params });
+  const { data } = await apiClient.get<Schema<'SpaceSummaryList'>>('/space-summaries', {
+    params: { ...params, ids },
+  });
   return data.items;
 }
 

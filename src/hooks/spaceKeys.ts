@@ -4,6 +4,7 @@ import { queryClient } from '@/query/queryClient';
 import type { PriceContext } from './usePriceContext';
 
 export const spaceKeys = {
+  all: ['space'] as const,
   /** The prefix of every other key of the space. */
   space: (spaceId: string) => ['space', spaceId] as const,
   detail: (spaceId: string, context: PriceContext) => ['space', spaceId, 'detail', context] as const,

@@ -19,7 +19,7 @@ async function loadComparedSpace(
   spaceId: string,
   context: PriceContext,
 ): Promise<Schema<'SpaceSummary'> | null> {
-  const [space] = await listSpaceSummaries({ ids: [spaceId], ...context, ...getDevicePosition() });
+  const [space] = await listSpaceSummaries([spaceId], { ...context, ...getDevicePosition() });
   if (space) return space;
 
   // An unlisted space has no column, so the user could not remove it.

@@ -17,7 +17,8 @@ async function listGuestViews(params: QueryParams<'/recent'>): Promise<Schema<'R
   const { localViews } = useRecentStore.getState();
   if (localViews.length === 0) return [];
 
-  const spaces = await listSpaceSummaries({ ...params, ids: localViews.map(({ spaceId }) => spaceId) });
+  const spaceIds = localViews.map(({ spaceId }) => spaceId);
+  const spaces = await listSpaceSummaries(spaceIds, params);
   return localViews.flatMap((view) => {
     const space = spaces.find(({ id }) => id === view.spaceId);
     return space ? [{ ...space, ...view }] : [];

@@ -29,7 +29,7 @@ export function CompareColumnHeader({ space }: { space: Schema<'SpaceSummary'> }
     <View style={styles.header}>
       <Touchable onPress={() => openSpace(space)} style={styles.link}>
         <Photo path={space.cardPhotoUrl} style={styles.photo} />
-        <Typography variant="smallStrong" numberOfLines={2}>
+        <Typography testID="compare-column-name" variant="smallStrong" numberOfLines={2}>
           {space.name}
         </Typography>
       </Touchable>

@@ -34,7 +34,7 @@ export function CompareRow({ layout, label, background, renderCell }: CompareRow
         </Typography>
       </Animated.View>
       {spaces.map((space) => (
-        <View key={space.id} testID="compare-cell" style={[styles.cell, { width: columnWidth }]}>
+        <View key={space.id} style={[styles.cell, { width: columnWidth }]}>
           {renderCell(space)}
         </View>
       ))}

@@ -48,7 +48,9 @@ export function RatingInput({ value, onChange, error }: RatingInputProps): React
         <FieldError message={error} />
       ) : (
         <Typography variant="smallMedium" color="textSecondary" aria-live="polite">
-          {selectedRating ? t(`review.form.ratingLabels.${selectedRating}`) : t('review.form.ratingHint')}
+          {selectedRating
+            ? t(`review.form.ratingLabels.stars${selectedRating}`)
+            : t('review.form.ratingHint')}
         </Typography>
       )}
     </Card>
