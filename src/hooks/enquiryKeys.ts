@@ -1,5 +1,7 @@
 import { queryClient } from '@/query/queryClient';
 
+import { spaceKeys } from './spaceKeys';
+
 export const enquiryKeys = {
   all: ['enquiries'],
   lists: ['enquiries', 'list'],
@@ -16,5 +18,8 @@ export async function invalidateEnquiries(enquiryId?: string): Promise<void> {
     enquiryId === undefined
       ? [enquiryKeys.all]
       : [enquiryKeys.detail(enquiryId), enquiryKeys.lists, enquiryKeys.counts];
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  // A space's detail names the viewer's open enquiries, and whether they may review it.
+  await Promise.all(
+    [...queryKeys, spaceKeys.all].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
 }

@@ -8,6 +8,7 @@ import type { Schema } from '@/api/types';
 
 import { invalidateSpace } from './spaceKeys';
 import { cacheChangedEnquiry } from './useEnquiry';
+import { refreshCurrentUser } from './useProfile';
 
 export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, NewEnquiry> {
   const lastAttemptRef = useRef<{ contentHash: string; idempotencyKey: string }>(null);
@@ -23,7 +24,11 @@ export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, 
 
   return useMutation({
     mutationFn: (newEnquiry) => createEnquiry(newEnquiry, getIdempotencyKey(newEnquiry)),
-    onSuccess: cacheChangedEnquiry,
+    onSuccess: (enquiry) => {
+      cacheChangedEnquiry(enquiry);
+      // The server fills an empty profile from the contact details.
+      void refreshCurrentUser();
+    },
     onError: (error, { spaceId }) => {
       if (hasErrorCode(error, 'space_unavailable', 'plan_option_unavailable')) void invalidateSpace(spaceId);
     },

@@ -1,7 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useForm, type AnyFormApi, type ReactFormExtendedApi } from '@tanstack/react-form';
 
-import { hasErrorCode } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 import { appendToDraft } from '@/store/draft.store';
@@ -12,6 +11,7 @@ import { triggerLightHaptic } from '@/utils/haptics';
 
 import { useCreateEnquiry } from './useCreateEnquiry';
 import { prefetchEnquiry } from './useEnquiry';
+import { useReplaceScreen } from './useReplaceScreen';
 
 const REQUEST_FIELDS = [
   'planOptionId',
@@ -46,56 +46,53 @@ interface EnquiryFormState {
   submitError: Error | null;
 }
 
-/** The form clears an `onServer` error when its field changes, and on the next submit. */
+/** The form clears `onServer` errors on its next validation. */
 function setServerErrors(form: AnyFormApi, fieldErrors: Record<string, string> = {}): void {
-  for (const name of REQUEST_FIELDS.filter((field) => field in fieldErrors)) {
-    const onServer = { message: i18n.t(`enquiry.errors.${name}`) };
-    form.setFieldMeta(name, (meta) => ({ ...meta, errorMap: { ...meta.errorMap, onServer } }));
-  }
+  const invalidFields = REQUEST_FIELDS.filter((name) => name in fieldErrors);
+  const errors = invalidFields.map((name) => [name, { message: i18n.t(`enquiry.errors.${name}`) }]);
+  form.setErrorMap({ onServer: { fields: Object.fromEntries(errors) } });
 }
 
 export function useEnquiryForm(
   space: Schema<'SpaceDetail'>,
   defaultValues: EnquiryFormValues,
 ): EnquiryFormState {
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const createMutation = useCreateEnquiry();
   const schema = createEnquirySchema(space);
 
+  async function sendEnquiry(values: EnquiryFormValues): Promise<void> {
+    const { plan, ...request } = values;
+    const enquiry = await createMutation.mutateAsync({ ...request, spaceId: space.id });
+    triggerLightHaptic();
+    replaceScreen('EnquirySent', { enquiryId: enquiry.id });
+  }
+
   async function continueOpenEnquiry(enquiryId: string, values: EnquiryFormValues): Promise<void> {
     appendToDraft(enquiryId, buildDuplicateDraft(values, await prefetchEnquiry(enquiryId)));
-    navigation.dispatch(StackActions.replace('EnquiryThread', { enquiryId }));
+    replaceScreen('EnquiryThread', { enquiryId });
     showToast({ message: i18n.t('errors.codes.duplicate_enquiry') });
   }
 
-  async function submitValues(values: EnquiryFormValues, formApi: AnyFormApi): Promise<void> {
-    const { plan, ...request } = values;
-    try {
-      const enquiry = await createMutation.mutateAsync({ ...request, spaceId: space.id });
-      triggerLightHaptic();
-      navigation.dispatch(StackActions.replace('EnquirySent', { enquiryId: enquiry.id }));
-    } catch (error) {
-      await handleSubmitError(error, values, formApi);
-    }
-  }
-
-  /** Any other failure needs no more than `submitError`. */
-  async function handleSubmitError(
+  async function handleSendError(
     error: unknown,
     values: EnquiryFormValues,
     formApi: AnyFormApi,
   ): Promise<void> {
-    if (hasErrorCode(error, 'validation_failed')) setServerErrors(formApi, error.fieldErrors);
-    if (hasErrorCode(error, 'duplicate_enquiry') && error.enquiryId) {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.code === 'duplicate_enquiry' && error.enquiryId)
       await continueOpenEnquiry(error.enquiryId, values);
-    }
+    else setServerErrors(formApi, error.fieldErrors);
   }
 
   const form: EnquiryFormApi = useForm({
     defaultValues,
     validators: { onChange: schema },
     canSubmitWhenInvalid: true,
-    onSubmit: ({ value, formApi }) => submitValues(schema.parse(value), formApi),
+    onSubmit: ({ value, formApi }) => {
+      const values = schema.parse(value);
+      return sendEnquiry(values).catch((error: unknown) => handleSendError(error, values, formApi));
+    },
   });
 
   const isDuplicate = hasErrorCode(createMutation.error, 'duplicate_enquiry');

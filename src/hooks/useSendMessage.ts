@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
@@ -16,21 +15,25 @@ import { showToast } from '@/store/toast.store';
 
 import { invalidateEnquiries } from './enquiryKeys';
 import { cacheMessage } from './useMessages';
+import { useReplaceScreen } from './useReplaceScreen';
 
 interface MessageSender {
   sendMessage: (body: string) => void;
   retryMessage: (message: PendingMessage) => void;
 }
 
+/** A connection failure needs no explanation beyond "Not sent". */
+function getFailureReason(error: Error): string | undefined {
+  return hasErrorCode(error, 'offline', 'timeout', 'unreachable') ? undefined : getErrorMessage(error);
+}
+
 export function useSendMessage(enquiryId: string): MessageSender {
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
 
   function moveToOpenThread(message: PendingMessage, openEnquiryId: string): void {
     appendToDraft(openEnquiryId, message.body);
     removePendingMessage(message.idempotencyKey);
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('EnquiryThread', { enquiryId: openEnquiryId }));
-    }
+    replaceScreen('EnquiryThread', { enquiryId: openEnquiryId });
   }
 
   const { mutate } = useMutation({
@@ -46,7 +49,7 @@ export function useSendMessage(enquiryId: string): MessageSender {
         moveToOpenThread(message, error.enquiryId);
         showToast({ message: getErrorMessage(error) });
       } else {
-        setPendingMessageStatus(message.idempotencyKey, 'failed', getErrorMessage(error));
+        setPendingMessageStatus(message.idempotencyKey, 'failed', getFailureReason(error));
       }
     },
     onSettled: () => void invalidateEnquiries(enquiryId),

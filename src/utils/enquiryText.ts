@@ -6,6 +6,11 @@ import { formatPeopleCount, joinLabels } from './spaceLabels';
 
 type Enquiry = Schema<'Enquiry'>;
 
+/** Uses no-break spaces, so that a date or a quantity wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatDuration({ plan, duration }: Pick<Enquiry, 'plan' | 'duration'>): string {
   return i18n.t(`enquiry.duration.${plan}`, { count: duration });
 }
@@ -25,16 +30,16 @@ export function getCounterpartName(enquiry: Enquiry): string {
 /** Returns null when no reply is awaited. */
 export function formatReplyDue({ replyDueDate, isOverdue, viewerRole }: Enquiry): string | null {
   if (replyDueDate === null) return null;
-  const date = formatCalendarDate(replyDueDate, 'weekdayDayMonth');
+  const date = preventLineBreaks(formatCalendarDate(replyDueDate, 'weekdayDayMonth'));
   return i18n.t(`enquiry.${isOverdue ? 'replyOverdue' : 'replyDue'}.${viewerRole}`, { date });
 }
 
 export function formatEnquiryFacts(enquiry: Enquiry): string {
-  const teamSize = formatPeopleCount(enquiry.teamSize);
-  const startDate = formatCalendarDate(enquiry.startDate, 'dayMonth');
+  const teamSize = preventLineBreaks(formatPeopleCount(enquiry.teamSize));
+  const startDate = preventLineBreaks(formatCalendarDate(enquiry.startDate, 'dayMonth'));
   const facts =
     enquiry.viewerRole === 'seeker'
-      ? [teamSize, startDate, formatDuration(enquiry)]
+      ? [teamSize, startDate, preventLineBreaks(formatDuration(enquiry))]
       : [enquiry.space.name, teamSize, startDate];
   return joinLabels(facts);
 }

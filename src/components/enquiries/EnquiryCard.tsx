@@ -10,6 +10,7 @@ import { Photo } from '@/components/ui/Photo';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { Typography } from '@/components/ui/Typography';
 import { cacheEnquiry } from '@/hooks/useEnquiry';
+import { usePendingMessages } from '@/store/pendingMessage.store';
 import { radii, spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';
 import { formatEnquiryFacts, formatEnquiryPreview, getCounterpartName } from '@/utils/enquiryText';
@@ -22,6 +23,8 @@ export function EnquiryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnread = enquiry.unreadCount > 0;
+  const hasFailedMessage = usePendingMessages(enquiry.id).some(({ status }) => status === 'failed');
+  const previewColor = isUnread ? 'text' : 'textSecondary';
 
   function openThread(): void {
     cacheEnquiry(enquiry);
@@ -38,7 +41,7 @@ export function EnquiryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactE
         )}
         <View style={styles.fill}>
           <View style={styles.row}>
-            <Typography variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            <Typography variant="bodyStrong" numberOfLines={2} style={styles.fill}>
               {getCounterpartName(enquiry)}
             </Typography>
             <EnquiryStatusBadge enquiry={enquiry} />
@@ -51,11 +54,11 @@ export function EnquiryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactE
       <View style={styles.row}>
         <Typography
           variant={isUnread ? 'smallStrong' : 'small'}
-          color={isUnread ? 'text' : 'textSecondary'}
+          color={hasFailedMessage ? 'danger' : previewColor}
           numberOfLines={1}
           style={styles.fill}
         >
-          {formatEnquiryPreview(enquiry)}
+          {hasFailedMessage ? t('enquiry.list.failedMessage') : formatEnquiryPreview(enquiry)}
         </Typography>
         <Typography variant="caption" color="textSecondary">
           {formatRecentInstant(enquiry.lastActivityAt)}

@@ -5,6 +5,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
+import { DiscardChangesSheet } from '@/components/app/DiscardChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +17,6 @@ import { showToast } from '@/store/toast.store';
 import { findPlanOption } from '@/utils/enquiryPrefill';
 import { MAX_ENQUIRY_MESSAGE_LENGTH, type EnquiryFormValues } from '@/utils/enquirySchema';
 
-import { DiscardEnquirySheet } from './DiscardEnquirySheet';
 import { EnquiryTextField } from './EnquiryTextField';
 import { EstimateSummary } from './EstimateSummary';
 import { OpenEnquiryNotice } from './OpenEnquiryNotice';
@@ -36,6 +36,7 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const requireSignIn = useRequireSignIn();
+  const nameInputRef = useRef<TextInput>(null);
   const phoneInputRef = useRef<TextInput>(null);
 
   const [defaultValues] = useState(initialValues);
@@ -48,11 +49,17 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
   const estimate = estimateQuery.data;
   const smallOffice = estimate?.totalInr === null ? findPlanOption(space, estimate.planOptionId) : undefined;
 
+  /** On a small phone the invalid field can be out of view. */
+  function revealInvalidField(): void {
+    if (!form.getFieldMeta('contactName')?.isValid) nameInputRef.current?.focus();
+    else if (!form.getFieldMeta('contactPhone')?.isValid) phoneInputRef.current?.focus();
+    else showToast({ message: t('enquiry.form.invalid') });
+  }
+
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     await form.handleSubmit();
-    // On a small phone the invalid field can be out of view.
-    if (!form.state.isFormValid) showToast({ message: t('enquiry.form.invalid') });
+    if (!form.state.isFormValid) revealInvalidField();
   }
 
   const footer = (
@@ -92,6 +99,7 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
           multiline
         />
         <EnquiryTextField
+          ref={nameInputRef}
           form={form}
           name="contactName"
           autoComplete="name"
@@ -108,7 +116,13 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
           inputMode="tel"
         />
       </FormScrollView>
-      <DiscardEnquirySheet hasTypedText={TEXT_FIELDS.some((name) => values[name] !== defaultValues[name])} />
+      <DiscardChangesSheet
+        hasChanges={TEXT_FIELDS.some((name) => values[name] !== defaultValues[name])}
+        title={t('enquiry.form.discard.title')}
+        message={t('enquiry.form.discard.message')}
+        confirmLabel={t('enquiry.form.discard.confirm')}
+        cancelLabel={t('enquiry.form.discard.cancel')}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { colors, radii, spacing } from '@/theme';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatReplyDue } from '@/utils/enquiryText';
+import { formatDuration, formatReplyDue, preventLineBreaks } from '@/utils/enquiryText';
 import { formatPeopleCount } from '@/utils/spaceLabels';
 
 export function EnquiryTimeline({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
@@ -16,7 +16,7 @@ export function EnquiryTimeline({ enquiry }: { enquiry: Schema<'Enquiry'> }): Re
   const details = t('enquiry.sent.details', {
     people: formatPeopleCount(enquiry.teamSize),
     date: formatCalendarDate(enquiry.startDate, 'dayMonth'),
-    duration: formatDuration(enquiry),
+    duration: preventLineBreaks(formatDuration(enquiry)),
   });
 
   return (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
-import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Typography } from '@/components/ui/Typography';
 import type { LiveEstimate } from '@/hooks/useEstimate';
 import { spacing } from '@/theme';
@@ -30,18 +29,26 @@ export function EstimateSummary({
   }
 
   return (
-    <View accessible aria-live="polite" style={styles.row}>
-      <TitleBlock title={t('enquiry.estimate.title')} subtitle={describeEstimate()} variant="bodyStrong" />
-      {isPending && <Skeleton width={84} height={22} />}
-      {estimate && estimate.totalInr !== null && (
-        <Typography variant="heading" color={isPlaceholderData ? 'textSecondary' : 'primary'}>
-          {formatInr(estimate.totalInr)}
+    <View accessible aria-live="polite">
+      <View style={styles.row}>
+        <Typography variant="bodyStrong" style={styles.title}>
+          {t('enquiry.estimate.title')}
         </Typography>
-      )}
+        {isPending && <Skeleton width={84} height={20} />}
+        {estimate && estimate.totalInr !== null && (
+          <Typography variant="heading" color={isPlaceholderData ? 'textSecondary' : 'primary'}>
+            {formatInr(estimate.totalInr)}
+          </Typography>
+        )}
+      </View>
+      <Typography variant="small" color="textSecondary">
+        {describeEstimate()}
+      </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 26 },
+  title: { flex: 1 },
 });

@@ -12,13 +12,14 @@ import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatRequest } from '@/utils/enquiryText';
+import { formatDuration, formatRequest, preventLineBreaks } from '@/utils/enquiryText';
 
 export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { space, estimatedTotalInr } = enquiry;
   const startDate = formatCalendarDate(enquiry.startDate, 'weekdayDayMonth');
+  const duration = preventLineBreaks(formatDuration(enquiry));
 
   return (
     <PressableCard
@@ -30,7 +31,7 @@ export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
       <View style={styles.details}>
         <Typography variant="bodyStrong">{formatRequest(enquiry)}</Typography>
         <Typography variant="small" color="textSecondary">
-          {t('thread.summary.period', { date: startDate, duration: formatDuration(enquiry) })}
+          {t('thread.summary.period', { date: startDate, duration })}
         </Typography>
         {estimatedTotalInr === null ? (
           <Typography variant="small" color="textSecondary">

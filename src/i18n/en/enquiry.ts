@@ -91,6 +91,7 @@ export const enquiry = {
     spaceFilter: 'Filter by space',
     spaceFilterWithValue: 'Filter by space, {{spaceName}}',
     ownMessage: 'You: {{body}}',
+    failedMessage: 'Your message wasn’t sent',
     noMessage: 'Enquired about {{option}}',
     expired: 'No reply in 14 days. See similar spaces',
     reviewInvitation: 'How was it? Write a review',

@@ -17,7 +17,7 @@ export const thread = {
   summary: {
     period: 'From {{date}} · {{duration}}',
     unavailable: 'Not currently available',
-    estimate: 'estimated, with GST',
+    estimate: 'estimated, with\u00A0GST',
     smallOffice: 'Seats {{seats}}, so there is no estimate',
   },
   today: 'Today',
@@ -41,12 +41,12 @@ export const thread = {
   },
   placeholder: { seeker: 'Write a message', operator: 'Write a reply' },
   hints: {
-    offline: 'You’re offline. Your draft is saved, and you can send it once you reconnect.',
+    offline: 'Reconnect to send. Your draft is saved.',
     reopen: 'This enquiry is closed. Sending a message reopens it.',
   },
   readOnly: {
     seekerDeleted: 'This person has deleted their account.',
-    expired: 'This enquiry has expired, so it takes no more messages.',
+    expired: 'This enquiry has expired.',
     unavailable: 'This space is not currently available, so the enquiry can’t be reopened.',
     closed: 'This enquiry is closed. It reopens if {{name}} writes again.',
   },

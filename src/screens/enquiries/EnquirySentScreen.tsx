@@ -49,7 +49,7 @@ export function EnquirySentScreen({ navigation, route }: RootScreenProps<'Enquir
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
-  heading: { marginTop: spacing.md, marginBottom: spacing.sm },
+  heading: { marginVertical: spacing.xs },
   topSpacer: { flexGrow: 1 },
   bottomSpacer: { flexGrow: 3 },
 });
