@@ -3,6 +3,9 @@ import { createValidationError } from '../../http/apiError.js';
 import { enqueueEnquiryNotifications } from '../notifications/notification.service.js';
 import { findPricedOption, type PricedOption } from '../spaces/planOption.repository.js';
 import { calculateEstimate } from '../spaces/pricing.js';
+import { updateUserRow } from '../users/user.repository.js';
+import type { User } from '../users/user.schemas.js';
+import { lockUser } from '../users/user.service.js';
 import { emitEnquiryChanges } from './enquiry.events.js';
 import { findEnquiryByIdempotencyKey, insertEnquiry, type LockedEnquiry } from './enquiry.repository.js';
 import type { Enquiry, NewEnquiry } from './enquiry.schemas.js';
@@ -10,9 +13,8 @@ import { getEnquiry } from './enquiry.service.js';
 import { assertDetailsAreValid, assertOptionIsAvailable } from './enquiryValidation.js';
 import { appendThreadEntry } from './message.repository.js';
 import { calculateReplyDeadline } from './replyDeadline.js';
-import { type SenderProfile, updateSenderProfile } from './sender.repository.js';
-import { assertWithinLimit, ENQUIRY_LIMIT, lockSender } from './sender.service.js';
 import { type EnquiryDependencies, ensureNoOpenEnquiry } from './thread.service.js';
+import { assertWithinLimit, ENQUIRY_LIMIT } from './writeLimit.service.js';
 
 interface Submission extends NewEnquiry {
   seekerId: string;
@@ -68,11 +70,11 @@ async function recordEnquiry(
 
 async function completeProfile(
   transaction: Database,
-  { name, phone }: SenderProfile,
+  { name, phone }: Pick<User, 'name' | 'phone'>,
   submission: Submission,
 ): Promise<void> {
   if (name && phone) return;
-  await updateSenderProfile(transaction, submission.seekerId, {
+  await updateUserRow(transaction, submission.seekerId, {
     name: name || submission.contactName,
     phone: phone ?? submission.contactPhone,
   });
@@ -88,7 +90,7 @@ export async function createEnquiry(
   const submission = { ...input, seekerId, idempotencyKey };
 
   const { enquiryId, changedEnquiries } = await database.transaction().execute(async (transaction) => {
-    const profile = await lockSender(transaction, seekerId);
+    const profile = await lockUser(transaction, seekerId);
     // A retry skips every check: its start date may have passed, or its space been paused, since the commit.
     const retriedEnquiryId = await findRetriedEnquiryId(transaction, submission);
     if (retriedEnquiryId) return { enquiryId: retriedEnquiryId, changedEnquiries: [] };

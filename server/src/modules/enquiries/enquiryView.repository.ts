@@ -1,7 +1,7 @@
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import type { DB, Enquiries, SpaceStatus, SpaceType } from '../../db/schema.js';
+import type { DB, Enquiries } from '../../db/schema.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { buildCanReview } from '../reviews/eligibility.js';
 import {
@@ -13,22 +13,28 @@ import {
 import type { Enquiry, EnquiryListQuery } from './enquiry.schemas.js';
 import type { ThreadAccess } from './participants.js';
 
+type SpaceRow = Omit<Enquiry['space'], 'cardPhotoUrl'> & { coverPhotoUrl: string | null };
+
 export interface EnquiryRow extends Selectable<Enquiries> {
-  spaceName: string;
-  spaceType: SpaceType;
-  spaceStatus: SpaceStatus;
-  coverPhotoUrl: string | null;
-  locality: string;
-  cityId: string;
-  cityName: string;
-  medianReplyHours: number | null;
+  space: SpaceRow;
   lastMessage: Enquiry['lastMessage'];
   isOverdue: boolean;
-  canSeekerReview: boolean;
+  canReviewSpace: boolean;
 }
 
 const LATEST_ACTIVITY_FIRST = { column: 'lastActivityAt', direction: 'desc', cursorOperator: '<' } as const;
 const LONGEST_WAIT_FIRST = { column: 'awaitingReplySince', direction: 'asc', cursorOperator: '>' } as const;
+
+// Subqueries, because planning the equivalent joins takes longer than running either for one page.
+const space = sql<SpaceRow>`(
+  select json_build_object(
+    'id', id, 'name', name, 'type', type, 'status', status, 'coverPhotoUrl', photos[1],
+    'locality', locality, 'cityId', city_id, 'cityName', (select name from cities where id = city_id),
+    'medianReplyHours', median_reply_hours
+  )
+  from spaces
+  where id = enquiries.space_id
+)`;
 
 const lastMessage = sql<Enquiry['lastMessage']>`(
   select json_build_object('senderRole', sender_role, 'body', body)
@@ -40,25 +46,17 @@ const lastMessage = sql<Enquiry['lastMessage']>`(
 
 function selectEnquiryRows(
   database: Database,
+  viewerId: string,
   now: Date,
-): SelectQueryBuilder<DB, 'enquiries' | 'spaces' | 'cities', EnquiryRow> {
+): SelectQueryBuilder<DB, 'enquiries', EnquiryRow> {
   return database
     .selectFrom('enquiries')
-    .innerJoin('spaces', 'spaces.id', 'enquiries.spaceId')
-    .innerJoin('cities', 'cities.id', 'spaces.cityId')
-    .selectAll('enquiries')
+    .selectAll()
     .select((eb) => [
-      'spaces.name as spaceName',
-      'spaces.type as spaceType',
-      'spaces.status as spaceStatus',
-      sql<string | null>`spaces.photos[1]`.as('coverPhotoUrl'),
-      'spaces.locality',
-      'spaces.cityId',
-      'cities.name as cityName',
-      'spaces.medianReplyHours',
+      space.as('space'),
       lastMessage.as('lastMessage'),
       buildOverdueCondition(now).$castTo<boolean>().as('isOverdue'),
-      buildCanReview(eb.ref('enquiries.seekerId'), eb.ref('enquiries.spaceId')).as('canSeekerReview'),
+      buildCanReview(viewerId, eb.ref('enquiries.spaceId')).as('canReviewSpace'),
     ]);
 }
 
@@ -67,8 +65,8 @@ export function findEnquiryRow(
   access: ThreadAccess,
   now: Date,
 ): Promise<EnquiryRow | undefined> {
-  return selectEnquiryRows(database, now)
-    .where('enquiries.id', '=', access.enquiryId)
+  return selectEnquiryRows(database, access.userId, now)
+    .where('id', '=', access.enquiryId)
     .where(buildParticipantCondition(access.userId))
     .executeTakeFirst();
 }
@@ -82,17 +80,17 @@ export async function listEnquiryRows(
   const { role, status, spaceId, needsReply, cursor, limit } = filters;
   const { column, direction, cursorOperator } = needsReply ? LONGEST_WAIT_FIRST : LATEST_ACTIVITY_FIRST;
 
-  let query = selectEnquiryRows(database, now)
-    .where(`enquiries.${role}Id`, '=', userId)
+  let query = selectEnquiryRows(database, userId, now)
+    .where(`${role}Id`, '=', userId)
     .orderBy(column, direction)
-    .orderBy('enquiries.id', direction)
+    .orderBy('id', direction)
     .limit(limit + 1);
   if (status?.length) query = query.where(buildStatusCondition(status, now));
-  if (spaceId) query = query.where('enquiries.spaceId', '=', spaceId);
+  if (spaceId) query = query.where('spaceId', '=', spaceId);
   if (needsReply) query = query.where(buildNeedsReplyCondition(now));
   if (cursor) {
     query = query.where((eb) =>
-      eb(eb.refTuple(column, 'enquiries.id'), cursorOperator, eb.tuple(new Date(cursor.epochMs), cursor.id)),
+      eb(eb.refTuple(column, 'id'), cursorOperator, eb.tuple(new Date(cursor.epochMs), cursor.id)),
     );
   }
   return buildPage(await query.execute(), limit, (row) => ({ epochMs: row[column]?.getTime(), id: row.id }));

@@ -11,27 +11,14 @@ function getAllowedActions(
   role: UserRole,
 ): Enquiry['allowedActions'] {
   const isOpen = OPEN_STATUSES.includes(status);
-  const isSpaceLive = row.spaceStatus === 'live';
+  const hasFirstReply = row.firstReplyAt !== null;
+  const isSpaceLive = row.space.status === 'live';
   return {
     canSend: isActionAllowed(status, `${role}Message`) && (isOpen || isSpaceLive),
     canClose: isOpen,
-    canDismissReply: role === 'operator' && row.firstReplyAt !== null && row.replyDueDate !== null,
-    canReview: role === 'seeker' && row.canSeekerReview,
+    canDismissReply: role === 'operator' && hasFirstReply && row.replyDueDate !== null,
+    canReview: role === 'seeker' && hasFirstReply && row.canReviewSpace,
     canEnquireAgain: role === 'seeker' && status === 'expired' && isSpaceLive,
-  };
-}
-
-function buildSpaceView(row: EnquiryRow): Enquiry['space'] {
-  return {
-    id: row.spaceId,
-    name: row.spaceName,
-    cardPhotoUrl: row.coverPhotoUrl && getCardPhotoUrl(row.coverPhotoUrl),
-    locality: row.locality,
-    cityId: row.cityId,
-    cityName: row.cityName,
-    type: row.spaceType,
-    status: row.spaceStatus,
-    medianReplyHours: row.medianReplyHours,
   };
 }
 
@@ -41,13 +28,14 @@ export function buildEnquiryView(row: EnquiryRow, viewerId: string, now: Date): 
   const status = getCurrentStatus(row, now);
   const readSequence = row[`${viewerRole}ReadSequence`];
   const replyDueDate = status === 'expired' ? null : row.replyDueDate;
+  const { coverPhotoUrl, ...space } = row.space;
   return {
     id: row.id,
     viewerRole,
     seekerId: row.seekerId,
     isSeekerDeleted: row.seekerId === null,
     spaceId: row.spaceId,
-    space: buildSpaceView(row),
+    space: { ...space, cardPhotoUrl: coverPhotoUrl && getCardPhotoUrl(coverPhotoUrl) },
     planOptionId: row.planOptionId,
     planOption: {
       label: row.optionLabel,

@@ -3,6 +3,7 @@ import { createNotFoundError, createValidationError } from '../../http/apiError.
 import { buildPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/job.js';
 import { enqueueEnquiryNotifications } from '../notifications/notification.service.js';
+import { lockUser } from '../users/user.service.js';
 import { emitEnquiryChanges } from './enquiry.events.js';
 import { type EnquiryChanges, getSpaceStatus, type LockedEnquiry } from './enquiry.repository.js';
 import { getNextStatus } from './enquiryStatus.js';
@@ -18,13 +19,13 @@ import type { EnquiryMessage, MessageListQuery } from './message.schemas.js';
 import { getCounterpartRole, getParticipantRole, type ThreadAccess } from './participants.js';
 import { calculateReplyDeadline, NO_REPLY_DEADLINE } from './replyDeadline.js';
 import { updateReplyTimeJob } from './replyTime.jobs.js';
-import { assertWithinLimit, lockSender, MESSAGE_LIMIT } from './sender.service.js';
 import {
   type EnquiryDependencies,
   ensureNoOpenEnquiry,
   lockThread,
   type ThreadContext,
 } from './thread.service.js';
+import { assertWithinLimit, MESSAGE_LIMIT } from './writeLimit.service.js';
 
 interface SendResult {
   message: EnquiryMessage;
@@ -111,7 +112,8 @@ export async function sendMessage(
   idempotencyKey?: string,
 ): Promise<EnquiryMessage> {
   const { message, changedEnquiries } = await database.transaction().execute(async (transaction) => {
-    await lockSender(transaction, access.userId);
+    // The user's lock guards the idempotency key and the limit. Taking it first avoids deadlock.
+    await lockUser(transaction, access.userId);
     const context = await lockThread(transaction, access, clock);
     const retriedMessage = await findRetriedMessage(transaction, access, idempotencyKey);
     if (retriedMessage) return { message: retriedMessage, changedEnquiries: [] };

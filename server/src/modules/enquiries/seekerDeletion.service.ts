@@ -1,9 +1,9 @@
 import type { Database } from '../../db/database.js';
+import { lockUser } from '../users/user.service.js';
 import { lockSeekerEnquiries } from './enquiry.repository.js';
 import { OPEN_STATUSES } from './enquiryStatus.js';
 import type { EnquiryParticipants } from './participants.js';
-import { eraseSeekerContent } from './sender.repository.js';
-import { lockSender } from './sender.service.js';
+import { eraseSeekerContent } from './seekerDeletion.repository.js';
 import { buildThreadContext, recordClose } from './thread.service.js';
 
 /**
@@ -15,7 +15,7 @@ export async function anonymiseSeekerEnquiries(
   seekerId: string,
   now: Date,
 ): Promise<EnquiryParticipants[]> {
-  await lockSender(transaction, seekerId);
+  await lockUser(transaction, seekerId);
   const enquiries = await lockSeekerEnquiries(transaction, seekerId);
   for (const enquiry of enquiries) {
     const context = buildThreadContext(enquiry, seekerId, now);

@@ -76,7 +76,7 @@ export async function recordExpiry(transaction: Database, enquiry: LockedEnquiry
 
 /**
  * Throws `duplicate_enquiry` when the seeker has an open enquiry for the option. One that is due to expire
- * still occupies the unique index, so it is expired here and returned. The caller holds the sender's lock.
+ * still occupies the unique index, so it is expired here and returned. The caller holds the user's lock.
  */
 export async function ensureNoOpenEnquiry(
   transaction: Database,

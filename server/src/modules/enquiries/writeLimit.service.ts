@@ -1,12 +1,6 @@
 import type { Database } from '../../db/database.js';
-import { ApiError } from '../../http/apiError.js';
 import { createRateLimitError, type RateLimit } from '../../http/rateLimiter.js';
-import {
-  findRecentEnquiry,
-  findRecentMessage,
-  lockSenderProfile,
-  type SenderProfile,
-} from './sender.repository.js';
+import { findRecentEnquiry, findRecentMessage } from './writeLimit.repository.js';
 
 /** A sliding window over the stored rows, so that neither a refused write nor a retry counts. */
 interface WriteLimit extends RateLimit {
@@ -33,16 +27,7 @@ export const MESSAGE_LIMIT: WriteLimit = {
   findRecentWrite: findRecentMessage,
 };
 
-/**
- * Serialises one user's writes, so that limits and idempotency keys hold under concurrency and no write
- * follows the account's deletion. To avoid deadlock, take this lock before any enquiry's.
- */
-export async function lockSender(transaction: Database, userId: string): Promise<SenderProfile> {
-  const profile = await lockSenderProfile(transaction, userId);
-  if (!profile) throw new ApiError('unauthenticated', `user ${userId} was deleted`);
-  return profile;
-}
-
+/** The caller holds the user's row lock, which makes the limit hold under concurrency. */
 export async function assertWithinLimit(
   transaction: Database,
   limit: WriteLimit,
