@@ -77,9 +77,11 @@ export function useResultCount(criteria: SearchCriteria | null): number | undefi
   return criteria ? data : undefined;
 }
 
+/** Relevance weights a rating by its count, so a single 5-star review does not lead the list. */
 export function useTopRatedSpaces(criteria: SearchCriteria): UseQueryResult<SearchResults> {
   return useQuery({
     queryKey: ['search', 'topRated', criteria],
-    queryFn: ({ signal }) => fetchSearchPage({ ...criteria, sort: 'rating', limit: TOP_RATED_COUNT }, signal),
+    queryFn: ({ signal }) =>
+      fetchSearchPage({ ...criteria, sort: 'relevance', limit: TOP_RATED_COUNT }, signal),
   });
 }

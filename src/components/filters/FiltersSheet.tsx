@@ -1,7 +1,7 @@
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AMENITIES, SPACE_TYPES } from '@/components/spaces/spaceAttributes';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -41,6 +41,8 @@ export function FiltersSheet({ isVisible, scope, onClose }: FiltersSheetProps): 
   });
 
   function resetDraft(): void {
+    // A focused stepper shows its typed text in place of the form's value.
+    Keyboard.dismiss();
     form.reset(buildFilterFormValues(DEFAULT_FILTERS), { keepDefaultValues: true });
   }
 

@@ -16,12 +16,13 @@ export function RecentViewsSection(): ReactElement | null {
   const plan = usePlan();
   const { data: views = [] } = useRecentViews();
   const openSpace = useOpenSpace();
-  const { mutate: resumeView } = useMutation({
-    mutationFn: (view: Schema<'RecentView'>) =>
-      applySearch({ cityId: view.cityId, plan, ...view.filterSnapshot }),
-    // The space also opens when its search cannot be restored, as with an uncached city while offline.
-    onSettled: (_data, _error, view) => openSpace(view),
-  });
+  const { mutate: restoreSearch } = useMutation({ mutationFn: applySearch });
+
+  // The space also opens when its search cannot be restored, as with an uncached city while offline.
+  function resumeView(view: Schema<'RecentView'>): void {
+    const snapshot = { cityId: view.cityId, plan, ...view.filterSnapshot };
+    restoreSearch(snapshot, { onSettled: () => openSpace(view) });
+  }
 
   if (views.length === 0) return null;
   return (

@@ -37,7 +37,7 @@ export function TopRatedSection({ onRetry }: { onRetry: () => void }): ReactElem
       action={{
         label: t('common.seeAll'),
         accessibilityLabel: t('discovery.home.seeAllTopRated'),
-        onPress: () => browseSpaces({ sort: 'rating' }),
+        onPress: () => browseSpaces({ sort: 'relevance' }),
       }}
     >
       {topRatedQuery.isPending ? (

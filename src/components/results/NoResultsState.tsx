@@ -34,16 +34,15 @@ export function NoResultsState({ relaxations, onClearBounds }: NoResultsStatePro
   const filters = useSearchStore((state) => state.filters);
   const isCityEmpty = useLocalities(city.id).data?.length === 0;
 
-  const hasFilters = listFilterChips(filters).length > 0;
+  const activeFilters = listFilterChips(filters).map(({ filter }) => filter);
+  const hasFilters = activeFilters.length > 0;
   if (!onClearBounds && (isCityEmpty || !hasFilters)) return <EmptyCityState />;
 
   const area = onClearBounds ? t('discovery.empty.mapArea') : city.name;
 
   function describeSearch(): string {
     const { teamSize, budgetMinInr, budgetMaxInr } = filters;
-    const hasOtherFilters = listFilterChips(filters).some(
-      ({ filter }) => filter !== 'teamSize' && filter !== 'budget',
-    );
+    const hasOtherFilters = activeFilters.some((filter) => filter !== 'teamSize' && filter !== 'budget');
     if (hasOtherFilters || budgetMinInr || !budgetMaxInr) return t('discovery.empty.message', { area });
     return t(`discovery.empty.budgetMessages.${plan}`, { area, teamSize, budget: formatInr(budgetMaxInr) });
   }

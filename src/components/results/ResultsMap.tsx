@@ -1,12 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Schema } from '@/api/types';
-import { SpaceRow } from '@/components/spaces/SpaceRow';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
 import type { MapResults } from '@/hooks/useSpaceSearch';
 import {
   calculateBounds,
@@ -15,16 +12,15 @@ import {
   type MapBounds,
   type MapHandle,
   type MapMove,
-  type MapPin,
 } from '@/platform';
 import { showToast } from '@/store/toast.store';
 import { spacing } from '@/theme';
-import { formatInrShort } from '@/utils/currency';
-import { getDisplayedPriceInr } from '@/utils/priceLabels';
+import { clusterPins } from '@/utils/pinClusters';
 
 import { MapStatus } from './MapStatus';
 import { MyLocationButton } from './MyLocationButton';
-import { PricePin } from './PricePin';
+import { PinCards } from './PinCards';
+import { buildPricePin } from './PricePin';
 import { ViewModeButton } from './ViewModeButton';
 
 const SELECTED_CARD_HEIGHT = 136;
@@ -40,15 +36,6 @@ interface ResultsMapProps {
   onShowList: () => void;
 }
 
-function buildPins(spaces: Schema<'SpaceSummary'>[], selectedSpaceId: string | null): MapPin[] {
-  return spaces.flatMap(({ id, name, lat, lon, matchedOption }) => {
-    if (!matchedOption) return [];
-    const price = formatInrShort(getDisplayedPriceInr(matchedOption));
-    const content = <PricePin price={price} isSelected={id === selectedSpaceId} />;
-    return { id, position: { lat, lon }, label: `${name}, ${price}`, content };
-  });
-}
-
 export function ResultsMap({
   initialBounds,
   mapQuery,
@@ -59,28 +46,30 @@ export function ResultsMap({
   const { t } = useTranslation();
   const { MapView } = usePlatformServices().map;
   const { bottom } = useSafeAreaInsets();
-  const openSpace = useOpenSpace();
+  const viewport = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const [selectedSpaceId, setSelectedSpaceId] = useState<string | null>(null);
-  const [unsearchedBounds, setUnsearchedBounds] = useState<MapBounds>();
+  const [visibleBounds, setVisibleBounds] = useState(initialBounds);
+  const [hasMovedSinceSearch, setHasMovedSinceSearch] = useState(false);
 
   const { items: spaces, plan } = mapQuery.data ?? fallbackResults;
-  const selectedSpace = spaces.find(({ id }) => id === selectedSpaceId);
+  const clusters = clusterPins(spaces, visibleBounds, viewport);
+  const selectedCluster = clusters.find((cluster) => cluster.some(({ id }) => id === selectedSpaceId));
+  const selectedPinId = selectedCluster?.[0].id;
 
-  // A move without a gesture is the first layout, or the end of the animation that `showPosition` starts.
   function handleMoveEnd({ bounds, isUserGesture }: MapMove): void {
-    if (isUserGesture || unsearchedBounds) setUnsearchedBounds(bounds);
+    setVisibleBounds(bounds);
+    if (isUserGesture) setHasMovedSinceSearch(true);
   }
 
   function showPosition(position: Coordinates): void {
-    const bounds = calculateBounds([position], NEARBY_MARGIN_DEGREES);
-    setUnsearchedBounds(bounds);
-    mapRef.current?.showBounds(bounds);
+    setHasMovedSinceSearch(true);
+    mapRef.current?.showBounds(calculateBounds([position], NEARBY_MARGIN_DEGREES));
   }
 
-  function searchArea(bounds: MapBounds): void {
-    setUnsearchedBounds(undefined);
-    onSearchArea(bounds);
+  function searchVisibleArea(): void {
+    setHasMovedSinceSearch(false);
+    onSearchArea(visibleBounds);
   }
 
   function handleLoadFailure(): void {
@@ -94,8 +83,8 @@ export function ResultsMap({
         ref={mapRef}
         accessibilityLabel={t('discovery.map.label')}
         initialBounds={initialBounds}
-        pins={buildPins(spaces, selectedSpaceId)}
-        selectedPinId={selectedSpaceId}
+        pins={clusters.map((cluster) => buildPricePin(cluster, cluster === selectedCluster))}
+        selectedPinId={selectedPinId}
         bottomInset={bottom + SELECTED_CARD_HEIGHT}
         onPinPress={setSelectedSpaceId}
         onMapPress={() => setSelectedSpaceId(null)}
@@ -103,14 +92,13 @@ export function ResultsMap({
         onLoadFailure={handleLoadFailure}
         style={styles.fill}
       />
-      <MapStatus
-        mapQuery={mapQuery}
-        onSearchArea={unsearchedBounds && ((): void => searchArea(unsearchedBounds))}
-      />
-      <View style={[styles.bottomOverlay, { bottom: bottom + spacing.md }]}>
-        <ViewModeButton targetMode="list" onPress={onShowList} />
-        <MyLocationButton onLocated={showPosition} style={styles.locationButton} />
-        {selectedSpace && <SpaceRow space={selectedSpace} plan={plan} showsDistance onPress={openSpace} />}
+      <MapStatus mapQuery={mapQuery} onSearchArea={hasMovedSinceSearch ? searchVisibleArea : undefined} />
+      <View style={[styles.bottomOverlay, { bottom }]}>
+        <View style={styles.controls}>
+          <ViewModeButton targetMode="list" onPress={onShowList} />
+          <MyLocationButton onLocated={showPosition} style={styles.locationButton} />
+        </View>
+        {selectedCluster && <PinCards key={selectedPinId} spaces={selectedCluster} plan={plan} />}
       </View>
     </View>
   );
@@ -118,12 +106,7 @@ export function ResultsMap({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bottomOverlay: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    gap: spacing.md,
-    pointerEvents: 'box-none',
-  },
+  bottomOverlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  controls: { marginHorizontal: spacing.screen, marginBottom: spacing.md, pointerEvents: 'box-none' },
   locationButton: { position: 'absolute', top: 0, right: 0 },
 });

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getPlanLabel } from '@/utils/spaceLabels';
 
-const PLANS: Schema<'Plan'>[] = ['day', 'monthly'];
+import { PLANS } from './spaceAttributes';
 
 interface PlanToggleProps {
   value: Schema<'Plan'>;

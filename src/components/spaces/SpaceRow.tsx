@@ -20,8 +20,6 @@ interface SpaceRowProps extends SpaceCardProps {
 
 export function SpaceRow({ space, plan, onPress, showsDistance = false }: SpaceRowProps): ReactElement {
   const isPaused = space.status === 'paused';
-  const labels = [getSpaceTypeLabel(space.type), space.locality];
-  if (showsDistance) labels.push(formatDistance(space));
 
   return (
     <PressableCard
@@ -35,9 +33,14 @@ export function SpaceRow({ space, plan, onPress, showsDistance = false }: SpaceR
         <Typography variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {space.name}
         </Typography>
-        <Typography variant="small" color="textSecondary" numberOfLines={2}>
-          {joinLabels(labels)}
+        <Typography variant="small" color="textSecondary" numberOfLines={1}>
+          {joinLabels([getSpaceTypeLabel(space.type), space.locality])}
         </Typography>
+        {showsDistance && (
+          <Typography variant="small" color="textSecondary">
+            {formatDistance(space)}
+          </Typography>
+        )}
         <View style={styles.priceRow}>
           <View style={styles.price}>
             <SpacePrice space={space} plan={plan} />

@@ -1,6 +1,8 @@
 import type { Schema } from '@/api/types';
 import type { IconName } from '@/components/ui/Icon';
 
+export const PLANS: Schema<'Plan'>[] = ['day', 'monthly'];
+
 export const SPACE_TYPES: Schema<'SpaceType'>[] = [
   'coworking',
   'hot_desk',

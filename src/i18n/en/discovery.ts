@@ -152,6 +152,8 @@ export const discovery = {
   },
   map: {
     label: 'Map of spaces',
+    pin: '{{name}}, {{price}}',
+    clusterPin: '{{name}}, {{price}}, and {{otherSpaceCount}} more',
     searchArea: 'Search this area',
     zoomIn: 'Zoom in to see all',
     empty: 'No spaces match here. Move the map or remove a filter.',

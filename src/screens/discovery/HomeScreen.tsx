@@ -8,6 +8,7 @@ import { RecentViewsSection } from '@/components/home/RecentViewsSection';
 import { SavedSpacesSection } from '@/components/home/SavedSpacesSection';
 import { SpaceTypeChips } from '@/components/home/SpaceTypeChips';
 import { TopRatedSection } from '@/components/home/TopRatedSection';
+import { PasskeyOffer } from '@/components/profile/PasskeyOffer';
 import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, spacing } from '@/theme';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactElement {
       >
         <HomeHeader />
         <SpaceTypeChips />
+        <PasskeyOffer style={styles.passkeyOffer} />
         <RecentViewsSection />
         <SavedSpacesSection />
         <TopRatedSection onRetry={refetchSections} />
@@ -43,5 +45,6 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   // Continues the header's colour into the gap that a pull opens above it on iOS.
   overscrollFill: { position: 'absolute', width: '100%', height: '50%', backgroundColor: colors.primary },
+  passkeyOffer: { marginHorizontal: spacing.screen, marginVertical: spacing.md },
   content: { flexGrow: 1, paddingBottom: spacing.xl, backgroundColor: colors.background },
 });

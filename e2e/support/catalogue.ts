@@ -1,0 +1,34 @@
+import { Client } from 'pg';
+
+import type { Schema } from '@/api/types';
+
+import type { TestApi } from './TestApi';
+
+export interface TestSpace {
+  name: string;
+  capacityMax: number;
+  lat: number;
+  lon: number;
+  planOptions: Pick<Schema<'PlanOption'>, 'plan' | 'seats' | 'priceInr'>[];
+}
+
+const INSERT_SPACE_SQL = `
+  with space as (
+    insert into spaces (city_id, name, capacity_max, lat, lon, operator_id, type, locality, address_line, hours, status)
+    select $1, $2, $3, $4, $5, id, 'coworking', 'City Centre', '1 Main Road', 'Open 24 hours', 'live'
+    from users where role = 'operator' limit 1
+    returning id
+  )
+  insert into plan_options (space_id, plan, seats, price_inr, label, gst_included)
+  select space.id, option.*, 'Standard', false
+  from space, json_to_recordset($6) as option(plan plan, seats integer, "priceInr" integer)`;
+
+/** The public API cannot create listings, so this writes to the server's database. */
+export async function insertSpaces(api: TestApi, cityId: string, spaces: TestSpace[]) {
+  const client = new Client(api.databaseUrl);
+  await client.connect();
+  for (const { name, capacityMax, lat, lon, planOptions } of spaces) {
+    await client.query(INSERT_SPACE_SQL, [cityId, name, capacityMax, lat, lon, JSON.stringify(planOptions)]);
+  }
+  await client.end();
+}
