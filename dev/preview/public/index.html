@@ -41,6 +41,10 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // react-native-web takes its window width from visualViewport; the app's window is the column.
+      Object.defineProperty(visualViewport, 'width', { get: () => document.body.clientWidth });
+    </script>
     <script src="/dev/preview/index.bundle?platform=web&dev=true&transform.reactCompiler=true"></script>
   </body>
 </html>
