@@ -40,6 +40,19 @@ describe('saved spaces', () => {
     ]);
   });
 
+  it.each([
+    ['0000-01-01T00:00:00Z', 200],
+    ['9999-12-31T23:59:59-23:59', 200],
+    ['yesterday', 400],
+  ])('with the cursor time %s give status %i', async (savedAt, expectedStatus) => {
+    const user = await createTestUser();
+    const cursor = Buffer.from(JSON.stringify([savedAt, randomUUID()])).toString('base64url');
+
+    const response = await user.api.get('/saved').query({ cursor });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it('keep the first entry when a space is saved again', async () => {
     const { user, spaces } = await createSavedFixture();
 
@@ -86,7 +99,7 @@ describe('saved spaces', () => {
     expect(await listSavedSpaces(user)).toMatchObject([{ name: 'Banyan Works' }]);
   });
 
-  it("are listed by id for the user's hearts", async () => {
+  it('are listed by id for their own user', async () => {
     const { user, spaces } = await createSavedFixture(['First', 'Second']);
     await createSavedFixture(['Other']);
 
