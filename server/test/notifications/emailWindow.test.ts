@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
 import { createEnquiryFixture, postClose, postMessage } from '../support/enquiries.js';
-import { runQueuedJobs } from '../support/jobs.js';
+import { runAllJobs, runQueuedJobs } from '../support/jobs.js';
 import { createDeliveredFixture, createQueuedFixture, listPushes } from '../support/notifications.js';
-import { clock, mailer, smsGateway } from '../support/testServer.js';
+import { clock, database, mailer, smsGateway } from '../support/testServer.js';
 
 async function deliverEmailsTo(user) {
   await runQueuedJobs();
@@ -103,4 +104,16 @@ it('delivers the e-mail of a window whose first attempt failed', async () => {
   mailer.isAvailable = true;
 
   expect(await deliverEmailsTo(fixture.seeker)).toHaveLength(1);
+});
+
+it('delivers the e-mail of a window whose worker was killed', async () => {
+  const fixture = await createDeliveredFixture();
+  await sendMessages(fixture, [0, 60]);
+  await sql`
+    update graphile_worker._private_jobs set locked_by = 'killed-worker', locked_at = now() - interval '3 minutes'
+  `.execute(database);
+
+  await runAllJobs();
+
+  expect(mailer.sentEmails).toMatchObject([{ to: fixture.seeker.email }]);
 });

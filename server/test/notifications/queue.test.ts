@@ -6,7 +6,7 @@ import { runQueuedJobs } from '../support/jobs.js';
 import {
   createDeliveredFixture,
   createQueuedFixture,
-  listQueuedJobs,
+  listQueuedNotifications,
   REMINDER_TIME,
 } from '../support/notifications.js';
 import { clock, database, dependencies, mailer } from '../support/testServer.js';
@@ -16,7 +16,7 @@ it('keeps personal data out of job payloads', async () => {
   const { enquiry } = await createQueuedFixture();
 
   const payload = { enquiryId: enquiry.id, event: 'created', recipientRole: 'operator', sequence: 1 };
-  expect(await listQueuedJobs()).toEqual([{ payload }, { payload }, { payload }]);
+  expect(await listQueuedNotifications()).toEqual([{ payload }, { payload }, { payload }]);
 });
 
 it('queues no job for a message within the e-mail window of a recipient without a device', async () => {
@@ -25,7 +25,7 @@ it('queues no job for a message within the e-mail window of a recipient without 
 
   await postMessage(seeker, enquiry.id).expect(201);
 
-  expect(await listQueuedJobs()).toEqual([]);
+  expect(await listQueuedNotifications()).toEqual([]);
 });
 
 it('delivers a queued notification to the new operator of a reassigned space', async () => {
@@ -56,7 +56,7 @@ describe('account deletion', () => {
 
     await operator.api.delete('/me').expect(204);
 
-    expect(await listQueuedJobs()).toMatchObject([{ payload: { recipientRole: 'seeker' } }]);
+    expect(await listQueuedNotifications()).toMatchObject([{ payload: { recipientRole: 'seeker' } }]);
   });
 
   it("drops the queued notifications about a deleted seeker's messages", async () => {
@@ -79,6 +79,9 @@ describe('account deletion', () => {
 
     await runQueuedJobs();
 
-    expect({ emails: mailer.sentEmails, jobs: await listQueuedJobs() }).toEqual({ emails: [], jobs: [] });
+    expect({ emails: mailer.sentEmails, jobs: await listQueuedNotifications() }).toEqual({
+      emails: [],
+      jobs: [],
+    });
   });
 });

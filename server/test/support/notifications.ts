@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { JOB_NAME_BY_CHANNEL } from '../../src/modules/notifications/notificationRules.js';
 import { createEnquiryFixture, postMessage } from './enquiries.js';
 import { runQueuedJobs } from './jobs.js';
 import { clock, database, mailer, smsGateway } from './testServer.js';
@@ -19,8 +20,11 @@ export async function listPushes(user) {
   return response.body.items;
 }
 
-export async function listQueuedJobs() {
-  const { rows } = await sql`select payload from graphile_worker._private_jobs`.execute(database);
+export async function listQueuedNotifications() {
+  const { rows } = await sql`
+    select payload from graphile_worker._private_jobs join graphile_worker.jobs using (id)
+    where task_identifier = any(${Object.values(JOB_NAME_BY_CHANNEL)})
+  `.execute(database);
   return rows;
 }
 
