@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import type { SecureStorage } from '@/platform';
 
 import { revokeToken } from './auth.api';
@@ -20,6 +22,7 @@ export async function enqueueRevocation(secureStorage: SecureStorage, token: str
 
 /** A token whose request fails stays queued for the next call. */
 export async function flushRevocations(secureStorage: SecureStorage): Promise<void> {
+  if (!onlineManager.isOnline()) return;
   const tokens = await readTokens(secureStorage);
   const results = await Promise.allSettled(tokens.map(revokeToken));
   const revokedTokens = tokens.filter((_token, index) => results[index]?.status === 'fulfilled');

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { CodeEntry } from '@/api/auth.api';
-import { parseIdentifier, type IdentityKind } from '@/utils/identifier';
+import { parseIdentifier, removeCountryCode, type IdentityKind } from '@/utils/identifier';
 
 export interface CodeActions {
   requestCode: (identifier: string) => Promise<void>;
@@ -43,7 +43,7 @@ export function useIdentifierStep(initialKind: IdentityKind, actions: CodeAction
   }
 
   function changeText(text: string): void {
-    setTextByKind({ ...textByKind, [kind]: text });
+    setTextByKind({ ...textByKind, [kind]: kind === 'phone' ? removeCountryCode(text) : text });
     resetStep();
   }
 

@@ -10,7 +10,7 @@ export function RevocationListener(): null {
 
   useEffect(() => {
     function retryRevocations(): void {
-      if (onlineManager.isOnline()) void flushRevocations(secureStorage);
+      void flushRevocations(secureStorage);
     }
 
     retryRevocations();

@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { clickTab } from './support/account';
+import { openResults } from './support/discovery';
+import {
+  clickButton,
+  createEnquiry,
+  getVisibleText,
+  openEnquiriesTab,
+  postMessage,
+} from './support/enquiries';
+import { expect, test } from './support/fixtures';
+import { restartOffline, restartWithoutServer, restoreConnection, waitUntilStored } from './support/offline';
+import type { TestApi } from './support/TestApi';
+
+const OFFLINE_BANNER = 'You’re offline. Showing what you last loaded.';
+const UNREACHABLE_BANNER = 'Can’t reach Deskari. Showing what you last loaded.';
+
+function getBanner(page: Page) {
+  return page.getByRole('alert').filter({ hasText: 'Showing what you last loaded.' });
+}
+
+async function cacheEnquiryList(page: Page, api: TestApi) {
+  const session = await api.signIn();
+  const enquiry = await createEnquiry(api, session);
+  await openEnquiriesTab(page, api, session);
+  await waitUntilStored(page, enquiry.id);
+  return enquiry;
+}
+
+test.describe('after an offline cold start', () => {
+  test('Results opens from the cache under the banner', async ({ page, api }) => {
+    await openResults(page, api);
+    const firstCard = page.getByTestId('space-card').first();
+    const expectedText = await firstCard.innerText();
+    await waitUntilStored(page, '"queryKey":["search"');
+    await restartOffline(page, api);
+
+    await clickButton(page, 'All spaces');
+
+    await expect(firstCard).toHaveText(expectedText, { useInnerText: true });
+    await expect(getBanner(page)).toContainText(OFFLINE_BANNER);
+  });
+
+  test('a space opens from the cache with Enquire disabled', async ({ page, api }) => {
+    await openResults(page, api);
+    await page.getByTestId('space-card').first().click();
+    await waitUntilStored(page, 'addressLine');
+    await restartOffline(page, api);
+
+    await clickButton(page, 'All spaces');
+    await page.getByTestId('space-card').first().click();
+
+    await expect(page.getByRole('heading', { name: 'Amenities' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Enquire', exact: true })).toBeDisabled();
+  });
+
+  test('a thread opens from the cache with sending disabled', async ({ page, api }) => {
+    await cacheEnquiryList(page, api);
+    await page.getByTestId('enquiry-card').click();
+    await waitUntilStored(page, '"sequence":1');
+    await restartOffline(page, api);
+
+    await clickTab(page, 'Enquiries');
+    await page.getByTestId('enquiry-card').click();
+    await page.getByRole('textbox', { name: /^Write a/ }).fill('Monday at 11?');
+
+    await expect(getVisibleText(page, 'Is there parking?')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
+  });
+
+  test('the cache survives another offline start', async ({ page, api }) => {
+    const enquiry = await cacheEnquiryList(page, api);
+    await restartOffline(page, api);
+    await clickTab(page, 'Enquiries');
+    await waitUntilStored(page, '"errorUpdateCount":1');
+
+    await restartOffline(page, api);
+
+    await clickTab(page, 'Enquiries');
+    await expect(page.getByTestId('enquiry-card')).toContainText(enquiry.space.name);
+  });
+
+  test('reconnecting replaces the cached enquiries with current ones', async ({ page, api }) => {
+    const enquiry = await cacheEnquiryList(page, api);
+    await restartOffline(page, api);
+    await clickTab(page, 'Enquiries');
+    await postMessage(api, await api.signInAsSeeded('operator'), enquiry.id, 'Yes, two slots.');
+    await expect(page.getByTestId('enquiry-card')).toContainText('Sent');
+
+    await restoreConnection(page);
+
+    await expect(page.getByTestId('enquiry-card')).toContainText('Replied');
+    await expect(getBanner(page)).toBeHidden();
+  });
+});
+
+test.describe('when the server is unreachable', () => {
+  test.beforeEach(async ({ page, api }) => {
+    await cacheEnquiryList(page, api);
+    await restartWithoutServer(page, api);
+    await clickTab(page, 'Enquiries');
+  });
+
+  test('enquiries show from the cache with the reason', async ({ page }) => {
+    await expect(getBanner(page)).toContainText(UNREACHABLE_BANNER);
+    await expect(page.getByTestId('enquiry-card')).toContainText('Is there parking?');
+  });
+
+  test('the banner clears once the server answers', async ({ page }) => {
+    await expect(getBanner(page)).toBeVisible();
+
+    await page.unrouteAll();
+
+    await expect(getBanner(page)).toBeHidden();
+  });
+});
