@@ -4,6 +4,7 @@ import { authRoutes } from './modules/auth/auth.routes.js';
 import { cityRoutes } from './modules/cities/city.routes.js';
 import { enquiryRoutes } from './modules/enquiries/enquiry.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { passkeyRoutes } from './modules/passkeys/passkey.routes.js';
 import { pushRoutes } from './modules/pushes/push.routes.js';
 import { recentRoutes } from './modules/recent/recent.routes.js';
 import { reviewRoutes } from './modules/reviews/review.routes.js';
@@ -17,6 +18,7 @@ export const apiRoutes: Route[] = [
   ...cityRoutes,
   ...enquiryRoutes,
   ...healthRoutes,
+  ...passkeyRoutes,
   ...pushRoutes,
   ...recentRoutes,
   ...reviewRoutes,

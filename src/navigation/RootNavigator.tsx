@@ -10,6 +10,12 @@ import { ResultsScreen } from '@/screens/discovery/ResultsScreen';
 import { EnquiryFormScreen } from '@/screens/enquiries/EnquiryFormScreen';
 import { EnquirySentScreen } from '@/screens/enquiries/EnquirySentScreen';
 import { EnquiryThreadScreen } from '@/screens/enquiries/EnquiryThreadScreen';
+import { AddIdentityScreen } from '@/screens/profile/AddIdentityScreen';
+import { DefaultCityScreen } from '@/screens/profile/DefaultCityScreen';
+import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { IdentitiesScreen } from '@/screens/profile/IdentitiesScreen';
+import { PasskeysScreen } from '@/screens/profile/PasskeysScreen';
 import { ReviewFormScreen } from '@/screens/reviews/ReviewFormScreen';
 import { ReviewsScreen } from '@/screens/reviews/ReviewsScreen';
 
@@ -34,6 +40,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="ReviewForm" component={ReviewFormScreen} options={slideUpOptions} />
       <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="DefaultCity" component={DefaultCityScreen} />
+      <Stack.Screen name="Identities" component={IdentitiesScreen} />
+      <Stack.Screen name="AddIdentity" component={AddIdentityScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

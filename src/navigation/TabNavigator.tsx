@@ -5,6 +5,7 @@ import { useUnreadEnquiryCount } from '@/hooks/useEnquiries';
 import { HomeScreen } from '@/screens/discovery/HomeScreen';
 import { OnboardingScreen } from '@/screens/discovery/OnboardingScreen';
 import { EnquiriesScreen } from '@/screens/enquiries/EnquiriesScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { SavedScreen } from '@/screens/saved/SavedScreen';
 import { useSearchStore } from '@/store/search.store';
 
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Enquiries" component={EnquiriesScreen} options={{ tabBarBadge: unreadCount }} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

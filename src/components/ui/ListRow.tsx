@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1 },
   // A value that does not fit beside the label wraps beneath it.
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });
