@@ -3,6 +3,7 @@ import type { Schema } from '@/api/types';
 import { openApp } from './support/app';
 import { clickButton } from './support/enquiries';
 import { expect, test } from './support/fixtures';
+import { restartOffline, waitUntilStored } from './support/offline';
 import { signInOnScreen } from './support/signIn';
 import { getTopSpace, openSavedTab, openSpace, signInWithSavedSpaces } from './support/spaces';
 import { generateEmail } from './support/TestApi';
@@ -19,14 +20,16 @@ test('completes a guest’s Save after sign-in', async ({ page, api }) => {
   await expect(page.getByTestId('saved-list')).toContainText(space.name);
 });
 
-test.describe('offline', () => {
+test.describe('after a cold start offline', () => {
   let space: Schema<'SpaceSummary'>;
 
-  test.beforeEach(async ({ page, context, api }) => {
+  test.beforeEach(async ({ page, api }) => {
     space = await getTopSpace(api);
     await openSavedTab(page, api, await signInWithSavedSpaces(api, [space]));
     await expect(page.getByTestId('saved-list')).toBeVisible();
-    await context.setOffline(true);
+    await waitUntilStored(page, 'savedAt');
+    await restartOffline(page, api);
+    await page.getByRole('tab', { name: 'Saved' }).click();
   });
 
   test('lists saved spaces from the cache under the offline banner', async ({ page }) => {
@@ -38,7 +41,7 @@ test.describe('offline', () => {
     await page.getByTestId('saved-list').getByText(space.name).click();
 
     await expect(page.getByRole('button', { name: 'Enquire' })).toBeDisabled();
-    await expect(page.getByText('Connect to the internet to send an enquiry.')).toBeVisible();
+    await expect(page.getByText('Go online to send an enquiry.')).toBeVisible();
   });
 });
 

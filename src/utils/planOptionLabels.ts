@@ -18,6 +18,7 @@ export function describeTeamFit(option: OptionPrice, teamSize: number): string {
   if (teamTotalInr === null) return i18n.t('space.plans.tooSmall', { seats, teamSize });
   if (isPerSeat && teamSize > 1)
     return i18n.t('space.plans.teamTotal', { total: formatInr(teamTotalInr), teamSize });
+  if (!isPerSeat && seats === 1) return i18n.t('space.plans.flatPrice');
   return describePriceBasis(option);
 }
 

@@ -19,8 +19,8 @@ export function DiscardChangesSheet({ hasChanges, ...labels }: DiscardChangesShe
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     Keyboard.dismiss();
-    // Only a completed submit replaces a form.
-    if (action.type === 'REPLACE') navigation.dispatch(action);
+    // A completed submit replaces the form, and a change of account resets the navigator.
+    if (action.type === 'REPLACE' || action.type === 'RESET') navigation.dispatch(action);
     else setBlockedAction(action);
   });
 

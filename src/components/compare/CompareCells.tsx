@@ -13,6 +13,9 @@ import { formatInr } from '@/utils/currency';
 import { describePriceBasis, getGstLabel } from '@/utils/priceLabels';
 import { getAmenityLabel } from '@/utils/spaceLabels';
 
+/** A larger amount does not fit a column in the heading size. */
+const MAX_HEADING_AMOUNT_INR = 9_999_999;
+
 interface CellProps {
   space: Schema<'SpaceSummary'>;
 }
@@ -66,7 +69,10 @@ export function TotalCell({ space }: CellProps): ReactElement {
   if (!option || space.status === 'paused') return <MissingValue />;
   if (option.teamTotalWithGstInr === null) return <MissingValue reason={describePriceBasis(option)} />;
   return (
-    <Typography variant="heading" color="primary">
+    <Typography
+      variant={option.teamTotalWithGstInr > MAX_HEADING_AMOUNT_INR ? 'bodyStrong' : 'heading'}
+      color="primary"
+    >
       {formatInr(option.teamTotalWithGstInr)}
     </Typography>
   );

@@ -32,6 +32,8 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
       horizontal
       testID="compare-table"
       bounces={false}
+      snapToInterval={columnWidth}
+      decelerationRate="fast"
       scrollEventThrottle={1}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,

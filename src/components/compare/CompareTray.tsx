@@ -15,7 +15,7 @@ import {
   useCompareEntries,
 } from '@/store/compare.store';
 import { showToast } from '@/store/toast.store';
-import { radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 export function CompareTray(): ReactElement | null {
   const { t } = useTranslation();
@@ -34,8 +34,10 @@ export function CompareTray(): ReactElement | null {
   return (
     <BottomBar style={styles.tray}>
       <View style={styles.thumbnails}>
-        {entries.map(({ id, name, cardPhotoUrl }) => (
-          <Photo key={id} path={cardPhotoUrl} accessibilityLabel={name} style={styles.thumbnail} />
+        {entries.map(({ id, name, cardPhotoUrl }, index) => (
+          <View key={id} style={index < entries.length - 1 && styles.shrinkingSlot}>
+            <Photo path={cardPhotoUrl} accessibilityLabel={name} style={styles.thumbnail} />
+          </View>
         ))}
       </View>
       <View style={styles.status}>
@@ -60,12 +62,15 @@ export function CompareTray(): ReactElement | null {
 
 const styles = StyleSheet.create({
   tray: { flexDirection: 'row', alignItems: 'center' },
-  thumbnails: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  thumbnails: { flexDirection: 'row', flexShrink: 1 },
+  // A thumbnail overflows its shrunken slot, so the thumbnails overlap on a narrow screen.
+  shrinkingSlot: { flexShrink: 1 },
   thumbnail: {
-    flexShrink: 1,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    borderRadius: radii.small,
+    borderRadius: radii.field,
+    borderWidth: 2,
+    borderColor: colors.surface,
   },
   status: { flexGrow: 1, alignItems: 'flex-start' },
 });

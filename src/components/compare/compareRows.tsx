@@ -40,6 +40,17 @@ function buildRankedRow(
   };
 }
 
+/** When it applies to every column, "from centre" moves from the cells to the label. */
+function buildDistanceRow(spaces: Space[]): RowDefinition {
+  const areAllFromCentre = spaces.every(({ isDistanceFromCentre }) => isDistanceFromCentre);
+  const row = buildRankedRow('distance', spaces, ({ distanceKm, isDistanceFromCentre }) =>
+    renderText(
+      formatDistance({ distanceKm, isDistanceFromCentre: isDistanceFromCentre && !areAllFromCentre }),
+    ),
+  );
+  return areAllFromCentre ? { ...row, label: i18n.t('compare.rows.distanceFromCentre') } : row;
+}
+
 function buildAmenityRow(amenity: Schema<'Amenity'>): RowDefinition {
   return {
     label: getAmenityLabel(amenity),
@@ -61,7 +72,7 @@ export function buildCompareRows(spaces: Space[]): RowDefinition[] {
     buildRankedRow('rating', spaces, ({ ratingAvg, ratingCount }) => (
       <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />
     )),
-    buildRankedRow('distance', spaces, (space) => renderText(formatDistance(space))),
+    buildDistanceRow(spaces),
     ...offeredAmenities.map(buildAmenityRow),
   ];
 }

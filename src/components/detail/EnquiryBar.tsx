@@ -84,9 +84,11 @@ export function EnquiryBar(props: EnquiryBarProps): ReactElement {
   const { plan, selectedOption } = props.selection;
 
   return (
-    <View testID="enquiry-bar">
-      {disabledReason !== undefined && <Notice variant="banner" tone="neutral" message={disabledReason} />}
-      <BottomBar style={styles.bar}>
+    <BottomBar>
+      {disabledReason !== undefined && (
+        <Notice tone="neutral" message={disabledReason} style={styles.reason} />
+      )}
+      <View testID="enquiry-bar" style={styles.bar}>
         <View style={styles.price}>
           {selectedOption && status !== 'paused' ? (
             <TeamTotal option={selectedOption} />
@@ -95,12 +97,13 @@ export function EnquiryBar(props: EnquiryBarProps): ReactElement {
           )}
         </View>
         <Button {...buttonProps} isDisabled={disabledReason !== undefined} style={styles.button} />
-      </BottomBar>
-    </View>
+      </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
+  reason: { paddingVertical: spacing.sm },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   price: { flex: 1 },
   button: { minWidth: '40%' },

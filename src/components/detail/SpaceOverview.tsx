@@ -9,7 +9,6 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 import { describeReplyTime, formatReplyDuration } from '@/utils/replyTime';
-import { formatAddress } from '@/utils/address';
 import { formatDistance, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
 
 import { FactTile } from './FactTile';
@@ -52,8 +51,7 @@ function HoursTile({ hours }: { hours: string }): ReactElement {
 
 export function SpaceOverview({ space, detail }: SpaceOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const address = detail ? formatAddress(detail) : space.locality;
-  const medianReplyHours = detail?.medianReplyHours;
+  const hasDefaultReplyTime = detail?.medianReplyHours === null;
 
   return (
     <View style={styles.overview}>
@@ -63,21 +61,21 @@ export function SpaceOverview({ space, detail }: SpaceOverviewProps): ReactEleme
           <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} />
         </View>
         <Typography variant="small" color="textSecondary">
-          {joinLabels([getSpaceTypeLabel(space.type), address, formatDistance(space)])}
+          {joinLabels([getSpaceTypeLabel(space.type), space.locality, formatDistance(space)])}
         </Typography>
       </View>
       <View style={styles.tiles}>
         <CapacityTile space={space} />
-        {detail && <HoursTile hours={detail.hours} />}
-        {typeof medianReplyHours === 'number' && (
+        <HoursTile hours={detail?.hours ?? t('space.facts.notLoaded')} />
+        {!hasDefaultReplyTime && (
           <FactTile
             icon="flash-outline"
-            value={formatReplyDuration(medianReplyHours)}
+            value={detail ? formatReplyDuration(detail.medianReplyHours) : t('space.facts.notLoaded')}
             caption={t('space.facts.typicalReply')}
           />
         )}
       </View>
-      {medianReplyHours === null && <Notice icon="flash-outline" message={describeReplyTime(null)} />}
+      {hasDefaultReplyTime && <Notice icon="flash-outline" message={describeReplyTime(null)} />}
     </View>
   );
 }

@@ -25,6 +25,7 @@ export const compare = {
     locality: 'Area',
     rating: 'Rating',
     distance: 'Distance',
+    distanceFromCentre: 'Distance from centre',
   },
   highlights: { total: 'Lowest', rating: 'Top rated', distance: 'Nearest' },
   priceUnits: { seat: '/seat', office: '/office', address: '/address' },

@@ -23,7 +23,7 @@ export const review = {
     ratingRequired: 'Choose a rating from 1 to 5 stars',
     text: 'Your review (optional)',
     textPlaceholder: 'What should other teams know?',
-    publicNote: 'Your review is public, with your first name and last initial. You can review a space once.',
+    publicNote: 'Reviews are public. Yours shows your first name and last initial.',
     offline: 'Connect to the internet to post your review.',
     submit: 'Post review',
     posted: 'Thanks, your review is posted',

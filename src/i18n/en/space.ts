@@ -19,6 +19,7 @@ export const space = {
     anyTeam: 'Any team',
     addressOnly: 'address only',
     openingHours: 'opening hours',
+    notLoaded: '–',
     typicalReply: 'typical reply',
   },
   replyTime: {
@@ -34,6 +35,7 @@ export const space = {
     perSeat: '/seat{{period}}',
     teamTotal: '{{total}} for {{teamSize}}',
     forTeam: 'for {{people}}',
+    flatPrice: 'Any team size',
     tooSmall: 'Seats {{seats}} of your {{teamSize}}',
     none: {
       day: 'This space has no day plan.',
@@ -49,9 +51,9 @@ export const space = {
   view: 'View',
   viewOpenEnquiry: 'View your open enquiry',
   openInbox: 'Open inbox',
-  enquireOffline: 'Connect to the internet to send an enquiry.',
+  enquireOffline: 'Go online to send an enquiry.',
   notices: {
-    paused: 'This space isn’t taking new enquiries right now.',
+    paused: 'This space isn’t taking new enquiries.',
     ownSpace: 'You manage this space.',
     openEnquiry: 'You have an open enquiry here.',
   },

@@ -134,6 +134,6 @@ describe('Enquire', () => {
     act(() => services.network.setOnline(false));
 
     expect(screen.getByRole('button', { name: 'Enquire about Neem Court' })).toBeDisabled();
-    expect(screen.getByText('Connect to the internet to send an enquiry.')).toBeOnTheScreen();
+    expect(screen.getByText('Go online to send an enquiry.')).toBeOnTheScreen();
   });
 });

@@ -86,7 +86,7 @@ describe('action', () => {
     act(() => services.network.setOnline(false));
 
     expect(screen.getByRole('button', { name: 'Enquire' })).toBeDisabled();
-    expect(screen.getByText('Connect to the internet to send an enquiry.')).toBeOnTheScreen();
+    expect(screen.getByText('Go online to send an enquiry.')).toBeOnTheScreen();
   });
 
   it('is disabled with the reason for a paused space', async () => {
