@@ -32,13 +32,13 @@ test.describe('after an offline cold start', () => {
   test('Results opens from the cache under the banner', async ({ page, api }) => {
     await openResults(page, api);
     const firstCard = page.getByTestId('space-card').first();
-    const expectedText = await firstCard.innerText();
+    const expectedContent = await firstCard.ariaSnapshot();
     await waitUntilStored(page, '"queryKey":["search"');
     await restartOffline(page, api);
 
     await clickButton(page, 'All spaces');
 
-    await expect(firstCard).toHaveText(expectedText, { useInnerText: true });
+    await expect.poll(() => firstCard.ariaSnapshot()).toBe(expectedContent);
     await expect(getBanner(page)).toContainText(OFFLINE_BANNER);
   });
 

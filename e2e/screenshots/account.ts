@@ -122,5 +122,5 @@ test('delete account', async ({ page, api }) => {
   await clickButton(page, 'Delete account');
   await captureOnText(page, 'What goes', 'delete-account');
   await clickButton(page, 'Delete my account');
-  await captureOnText(page, 'Delete your account for good?', 'delete-account-confirm');
+  await captureOnText(page, 'Delete your account?', 'delete-account-confirm');
 });

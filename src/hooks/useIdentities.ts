@@ -6,16 +6,13 @@ import { addIdentity, removeIdentity, requestIdentityCode } from '@/api/user.api
 import { i18n } from '@/i18n';
 import { showToast } from '@/store/toast.store';
 import type { IdentityKind } from '@/utils/identifier';
-import { formatPhoneNumber } from '@/utils/phone';
 
 import { useIdentifierStep, type IdentifierStep } from './useIdentifierStep';
 import { storeChangedUser } from './useProfile';
 
 async function verifyNewIdentity(entry: CodeEntry): Promise<void> {
   await storeChangedUser(await addIdentity(entry));
-  showToast({
-    message: i18n.t('profile.identities.added', { identifier: formatPhoneNumber(entry.identifier) }),
-  });
+  showToast({ message: i18n.t('profile.identities.added') });
 }
 
 export function useAddIdentity(kind: IdentityKind): IdentifierStep {

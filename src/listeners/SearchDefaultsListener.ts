@@ -5,6 +5,7 @@ import type { Schema } from '@/api/types';
 import { loadCity } from '@/hooks/useCities';
 import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
+import type { Unsubscribe } from '@/platform';
 import { selectCity, selectPlan, useSearchStore } from '@/store/search.store';
 import { useSessionStore } from '@/store/session.store';
 import { showToast } from '@/store/toast.store';
@@ -19,7 +20,10 @@ function canChangeSearch(routeName?: string, previousRouteName?: string): boolea
   return routeName === 'Profile' || (routeName === 'Home' && previousRouteName !== 'SignIn');
 }
 
-async function applySearchDefaults({ defaultCityId, defaultPlan }: Schema<'User'>): Promise<void> {
+async function applySearchDefaults(user: Schema<'User'>): Promise<void> {
+  if (!hasChosenDefaults(user)) return;
+
+  const { defaultCityId, defaultPlan } = user;
   const { city, plan } = useSearchStore.getState();
   const hasOtherCity = defaultCityId !== null && defaultCityId !== city?.id;
   if (!hasOtherCity && plan === defaultPlan) return;
@@ -29,34 +33,37 @@ async function applySearchDefaults({ defaultCityId, defaultPlan }: Schema<'User'
   showToast({ message: i18n.t('profile.defaults.applied') });
 }
 
-/** Applies an account's default city and plan after it signs in, unless the user picks another first. */
+/** Calls `onReady` at most once per sign-in, and not if the user picks a city or plan first. */
+function subscribeToSignIns(onReady: (user: Schema<'User'>) => void): Unsubscribe {
+  let isPending = false;
+  let previousRouteName: string | undefined;
+
+  function handleNavigation(): void {
+    const { user } = useSessionStore.getState();
+    const routeName = navigationRef.getCurrentRoute()?.name;
+    if (routeName === previousRouteName) return;
+    if (isPending && user && canChangeSearch(routeName, previousRouteName)) {
+      isPending = false;
+      onReady(user);
+    }
+    previousRouteName = routeName;
+  }
+
+  const unsubscribeCallbacks = [
+    navigationRef.addListener('state', handleNavigation),
+    useSessionStore.subscribe(({ accountId }, previous) => {
+      if (accountId !== previous.accountId) isPending = true;
+    }),
+    useSearchStore.subscribe(({ city, plan }, previous) => {
+      if (city !== previous.city || plan !== previous.plan) isPending = false;
+    }),
+  ];
+  return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Applies an account's default city and plan after it signs in. A failure keeps the current search. */
 export function SearchDefaultsListener(): null {
   const { mutate: applyDefaults } = useMutation({ mutationFn: applySearchDefaults });
-
-  useEffect(() => {
-    let isPending = false;
-    let previousRouteName: string | undefined;
-
-    const unsubscribeCallbacks = [
-      useSessionStore.subscribe(({ accountId }, previous) => {
-        if (accountId !== previous.accountId) isPending = true;
-      }),
-      useSearchStore.subscribe(({ city, plan }, previous) => {
-        if (city !== previous.city || plan !== previous.plan) isPending = false;
-      }),
-      navigationRef.addListener('state', () => {
-        const { user } = useSessionStore.getState();
-        const routeName = navigationRef.getCurrentRoute()?.name;
-        if (routeName === previousRouteName) return;
-        if (isPending && user && canChangeSearch(routeName, previousRouteName)) {
-          isPending = false;
-          if (hasChosenDefaults(user)) applyDefaults(user);
-        }
-        previousRouteName = routeName;
-      }),
-    ];
-    return (): void => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
-  }, [applyDefaults]);
-
+  useEffect(() => subscribeToSignIns(applyDefaults), [applyDefaults]);
   return null;
 }

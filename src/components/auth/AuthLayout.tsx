@@ -32,7 +32,7 @@ export function AuthLayout({
     <Screen>
       <ScreenHeader onBack={onBack} onClose={onClose} />
       <FormScrollView caretClearance={CARET_CLEARANCE}>
-        {hasLogo && <Logo size={64} hasTile />}
+        {hasLogo && <Logo hasTile />}
         <Typography variant="display" role="heading" numberOfLines={4} style={styles.title}>
           {title}
         </Typography>
@@ -47,5 +47,5 @@ export function AuthLayout({
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing.xs, marginBottom: -spacing.xs },
-  footnote: { marginTop: 'auto', paddingTop: spacing.sm },
+  footnote: { alignSelf: 'center', maxWidth: 250, marginTop: 'auto', paddingTop: spacing.sm },
 });

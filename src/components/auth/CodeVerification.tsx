@@ -42,7 +42,10 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
   });
 
   // Android's back button and the dismiss gesture return to the first step.
-  usePreventRemove(!isVerifying && !isVerified, resetStep);
+  usePreventRemove(!isVerifying && !isVerified, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') resetStep();
+    else navigation.dispatch(action);
+  });
 
   useEffect(() => {
     if (isVerified) navigation.goBack();

@@ -27,7 +27,7 @@ export function PasskeySignIn({ onSignedIn }: { onSignedIn: () => void }): React
       {error && (
         <Notice
           tone="danger"
-          message={error instanceof ApiError ? getErrorMessage(error) : t('errors.codes.invalid_passkey')}
+          message={error instanceof ApiError ? getErrorMessage(error) : t('auth.passkeyFailed')}
         />
       )}
       <Button

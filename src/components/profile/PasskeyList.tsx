@@ -30,8 +30,8 @@ export function PasskeyList(): ReactElement {
     return (
       <SkeletonGroup>
         <Card style={styles.skeleton}>
-          <Skeleton width="60%" />
-          <Skeleton width="40%" />
+          <Skeleton width="60%" height={15} />
+          <Skeleton width="40%" height={12} />
         </Card>
       </SkeletonGroup>
     );
@@ -49,6 +49,7 @@ export function PasskeyList(): ReactElement {
     return (
       <EmptyState
         icon="finger-print"
+        badgeIcon="key-outline"
         title={t('profile.passkeys.emptyTitle')}
         message={note}
         primaryAction={addAction}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
@@ -11,6 +11,7 @@ import { colors, radii, spacing } from '@/theme';
 import { formatPhoneNumber } from '@/utils/phone';
 import { joinLabels } from '@/utils/spaceLabels';
 
+const MAX_LARGE_NAME_LENGTH = 22;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement {
@@ -18,22 +19,31 @@ export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement
   const navigation = useNavigation();
   const contact = user.phone ? formatPhoneNumber(user.phone).replaceAll(' ', NO_BREAK_SPACE) : user.email;
 
+  function openEditor(): void {
+    navigation.navigate('EditProfile');
+  }
+
   return (
     <View style={styles.header}>
       <Avatar name={user.name} size="large" background="accent" />
-      <View style={styles.text}>
-        <Typography variant="title" color="textOnPrimary" role="heading" numberOfLines={2}>
+      <Pressable accessible={false} tabIndex={-1} onPress={openEditor} style={styles.text}>
+        <Typography
+          variant={user.name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'title'}
+          color="textOnPrimary"
+          role="heading"
+          numberOfLines={2}
+        >
           {user.name || t('profile.unnamed')}
         </Typography>
         <Typography variant="small" color="textOnPrimarySecondary" numberOfLines={3}>
           {joinLabels([user.company, contact].filter((label) => label !== null))}
         </Typography>
-      </View>
+      </Pressable>
       <IconButton
         icon="create-outline"
         variant="onPrimary"
         accessibilityLabel={t('profile.edit.title')}
-        onPress={() => navigation.navigate('EditProfile')}
+        onPress={openEditor}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
+import { PLANS } from '@/components/spaces/spaceAttributes';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -12,8 +13,6 @@ import { useUpdateProfile } from '@/hooks/useProfile';
 import { selectPlan } from '@/store/search.store';
 import { showToast } from '@/store/toast.store';
 import { getPlanLabel } from '@/utils/spaceLabels';
-
-const PLANS = ['day', 'monthly'] as const;
 
 export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): ReactElement {
   const { t } = useTranslation();

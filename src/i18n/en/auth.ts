@@ -15,11 +15,12 @@ export const auth = {
     label: 'E-mail address',
     invalid: 'Enter an e-mail address, like name@company.com',
     change: 'Change e-mail',
-    codeHint: 'Can’t find it? Look in your spam folder. Each code works for 10 minutes.',
+    codeHint: 'Look in your spam folder too. Each code works for 10 minutes.',
   },
   sendCode: 'Send code',
   or: 'or',
   usePasskey: 'Use a passkey',
+  passkeyFailed: 'We couldn’t use a passkey on this phone. Sign in with a code, then add one.',
   privacy: 'A space sees your number only when you send it an enquiry.',
   code: {
     title: 'Enter your code',

@@ -66,7 +66,7 @@ export const profile = {
     addSubtitle: 'We’ll send a 6-digit code to check that it’s yours.',
     addFootnote: 'For your safety, we’ll tell your other numbers and addresses about this change.',
     removeMessage: '{{identifier}} will no longer sign in to this account or get its alerts.',
-    added: '{{identifier}} added',
+    added: 'Verified and added to your account',
   },
   passkeys: {
     title: 'Passkeys',
@@ -113,7 +113,7 @@ export const profile = {
     spacesDetail:
       'They leave search until Deskari gives them a new operator. People who enquired keep your replies.',
     submit: 'Delete my account',
-    confirmTitle: 'Delete your account for good?',
+    confirmTitle: 'Delete your account?',
     confirmMessage: 'This can’t be undone. If you sign in again, you’ll start with an empty account.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',

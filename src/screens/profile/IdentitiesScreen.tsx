@@ -26,6 +26,7 @@ export function IdentitiesScreen({ route, navigation }: RootScreenProps<'Identit
       {identities.length === 0 ? (
         <EmptyState
           icon={kind === 'email' ? 'mail' : 'call'}
+          badgeIcon="add"
           title={t(`profile.identities.${kind}.emptyTitle`)}
           message={t(`profile.identities.${kind}.emptyMessage`)}
           primaryAction={addAction}
