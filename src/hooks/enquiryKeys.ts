@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 import { queryClient } from '@/query/queryClient';
 
 import { spaceKeys } from './spaceKeys';
@@ -12,14 +14,21 @@ export const enquiryKeys = {
   messages: (enquiryId: string) => ['enquiries', 'detail', enquiryId, 'messages'] as const,
 } as const;
 
+async function restartQueries(queryKey: QueryKey): Promise<void> {
+  // Invalidation alone keeps a running first fetch, whose response can predate the change.
+  await queryClient.cancelQueries({ queryKey, type: 'active' });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches the lists, the counts and the thread of `enquiryId`, or every thread when it is omitted. */
 export async function invalidateEnquiries(enquiryId?: string): Promise<void> {
   const queryKeys =
     enquiryId === undefined
       ? [enquiryKeys.all]
       : [enquiryKeys.detail(enquiryId), enquiryKeys.lists, enquiryKeys.counts];
-  // A space's detail names the viewer's open enquiries, and whether they may review it.
-  await Promise.all(
-    [...queryKeys, spaceKeys.all].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  );
+  await Promise.all([
+    ...queryKeys.map(restartQueries),
+    // A space's detail names the viewer's open enquiries, and whether they may review it.
+    queryClient.invalidateQueries({ queryKey: spaceKeys.all }),
+  ]);
 }

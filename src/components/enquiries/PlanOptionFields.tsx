@@ -41,8 +41,11 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
 
   function changePlan(plan: Schema<'Plan'>): void {
     if (plan === planField.state.value) return;
+    const options = listOptions(plan);
+    const option = options.find(({ teamTotalInr }) => teamTotalInr !== null) ?? options[0];
+
     planField.handleChange(plan);
-    optionField.handleChange(listOptions(plan)[0]?.id ?? '');
+    optionField.handleChange(option?.id ?? '');
     form.setFieldValue('duration', 1);
   }
 

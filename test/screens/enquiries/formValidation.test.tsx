@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { addToCalendarDate, getTodayInIndia } from '@/utils/date';
+
+import { buildUser } from '../../../dev/mock-api/records/auth';
+import { createSpace, renderEnquiryForm } from '../../support/enquiries';
+import { fillField, pressButton } from '../../support/interactions';
+import { mockApi } from '../../support/mockApi';
+
+async function selectYesterday() {
+  await pressButton(/^Start date/);
+  fireEvent.changeText(screen.getByTestId('date-picker'), addToCalendarDate(getTodayInIndia(), { days: -1 }));
+}
+
+describe('enquiry validation', () => {
+  it('shows an inline error for a start date of yesterday', async () => {
+    await renderEnquiryForm();
+
+    await selectYesterday();
+
+    expect(await screen.findByText('Choose a date from today to one year ahead')).toBeVisible();
+  });
+
+  it('sends no request while a field is invalid', async () => {
+    await renderEnquiryForm();
+    await selectYesterday();
+
+    await pressButton('Send enquiry');
+
+    await screen.findByText('Check the details marked in red');
+    expect(mockApi.listRequests('POST /enquiries')).toEqual([]);
+  });
+
+  it('shows no error while a mobile number is being typed', async () => {
+    await renderEnquiryForm();
+
+    await act(async () => fillField('Mobile number', '98765'));
+
+    expect(screen.queryByText('Enter a 10-digit Indian mobile number')).toBeNull();
+  });
+
+  it('shows the error of an untouched field on submit', async () => {
+    await renderEnquiryForm(createSpace(), { user: buildUser({ phone: null }) });
+
+    await pressButton('Send enquiry');
+
+    expect(await screen.findByText('Enter a 10-digit Indian mobile number')).toBeVisible();
+  });
+
+  it('shows a field error from the server inline', async () => {
+    mockApi.stubError('POST /enquiries', 400, 'validation_failed', {
+      fieldErrors: { teamSize: 'too large' },
+    });
+    await renderEnquiryForm();
+
+    await pressButton('Send enquiry');
+
+    expect(await screen.findByText('Enter a team size that this space can seat')).toBeVisible();
+  });
+
+  it('submits again after a field error from the server', async () => {
+    const restoreRoute = mockApi.stubError('POST /enquiries', 400, 'validation_failed', {
+      fieldErrors: { teamSize: 'too large' },
+    });
+    await renderEnquiryForm();
+    await pressButton('Send enquiry');
+    await screen.findByText('Enter a team size that this space can seat');
+    restoreRoute();
+
+    await pressButton('Send enquiry');
+
+    expect(await screen.findByText('Enquiry sent')).toBeVisible();
+  });
+});
