@@ -112,7 +112,7 @@ export function generateSpace(faker: Faker, position: SpacePosition, photoUrls: 
   const type = getCyclicItem(TYPE_CYCLE, indexInCity);
   const profile = SPACE_PROFILES[type];
   const priceLevel = generatePriceLevel(faker, indexInCity);
-  const localityLevel = 0.7 * (1 - priceLevel) + 0.3 * faker.number.float();
+  const localityLevel = (0.6 * (1 - priceLevel) + 0.4 * faker.number.float()) ** 1.6;
   const locality = getCyclicItem(city.localities, Math.floor(localityLevel * city.localities.length));
   const amenities = generateAmenities(faker, type, city);
   const gstIncluded = faker.datatype.boolean(0.25);
@@ -127,8 +127,8 @@ export function generateSpace(faker: Faker, position: SpacePosition, photoUrls: 
       name: getSpaceName(spaceIndex),
       type,
       addressLine: `${faker.number.int({ min: 2, max: 180 })}, ${locality.street}`,
-      lat: Number((locality.lat + faker.number.float({ min: -0.004, max: 0.004 })).toFixed(5)),
-      lon: Number((locality.lon + faker.number.float({ min: -0.004, max: 0.004 })).toFixed(5)),
+      lat: Number((locality.lat + faker.number.float({ min: -0.008, max: 0.008 })).toFixed(5)),
+      lon: Number((locality.lon + faker.number.float({ min: -0.008, max: 0.008 })).toFixed(5)),
       photos: getPhotoUrls(photoUrls, generateImageNames(faker, type)),
       amenities,
       capacityMax: faker.number.int(profile.capacity),
