@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { getPhotoFileName, getPhotoUrl, type PhotoSize } from './photo.urls.js';
 
 const PHOTO_ID_LENGTH = 20;
+const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 const PHOTO_VARIANTS: { size: PhotoSize; maxEdgePixels: number }[] = [
   { size: 'card', maxEdgePixels: 900 },
   { size: 'gallery', maxEdgePixels: 1800 },
@@ -22,6 +23,19 @@ async function writeVariant(image: Buffer, maxEdgePixels: number, filePath: stri
     .webp()
     .toFile(temporaryPath);
   await rename(temporaryPath, filePath);
+}
+
+/** Decodes all of `image`, because a truncated file still has a valid header. */
+export async function isSupportedPhoto(image: Buffer): Promise<boolean> {
+  try {
+    const { format } = await sharp(image).metadata();
+    if (!UPLOAD_FORMATS.includes(format)) return false;
+    await sharp(image).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+    return true;
+  } catch {
+    // sharp reports every decoding failure as a plain Error.
+    return false;
+  }
 }
 
 /** Stores `image` upright, without metadata, as WebP in each size. Returns the URL of the gallery size. */

@@ -1,0 +1,62 @@
+import { union, without } from 'es-toolkit';
+
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { type ApiError, createNotFoundError, createValidationError } from '../../http/apiError.js';
+import { isSupportedPhoto, storePhoto } from '../photos/photo.service.js';
+import { updateListingRow } from './listing.repository.js';
+import { MAX_PHOTO_COUNT } from './listing.schemas.js';
+import { changeListing } from './listing.service.js';
+import { ListingRuleError } from './listingRules.js';
+
+export interface PhotoUpload {
+  fileName: string;
+  image: Buffer;
+}
+
+const HEIC_FILE_NAME_PATTERN = /\.hei[cf]$/i;
+
+export function createPhotoCountError(): ApiError {
+  return createValidationError({ photos: `are limited to ${MAX_PHOTO_COUNT} for one listing` });
+}
+
+async function assertUploadIsSupported({ fileName, image }: PhotoUpload): Promise<void> {
+  if (await isSupportedPhoto(image)) return;
+  const cause = HEIC_FILE_NAME_PATTERN.test(fileName)
+    ? 'is HEIC: export it as JPEG first'
+    : 'is another kind of file, or is damaged';
+  throw createValidationError({ photos: `must be JPEG, PNG or WebP. “${fileName}” ${cause}` });
+}
+
+/** Adds every upload or none. A photo that the listing already has is not repeated. */
+export async function addPhotos(
+  { database, config }: Dependencies,
+  listingId: string,
+  uploads: PhotoUpload[],
+): Promise<void> {
+  for (const upload of uploads) await assertUploadIsSupported(upload);
+  const photoUrls: string[] = [];
+  for (const { image } of uploads) photoUrls.push(await storePhoto(config.photoDirectory, image));
+
+  await changeListing(database, listingId, async (transaction, listing) => {
+    const photos = union(listing.photos, photoUrls);
+    if (photos.length > MAX_PHOTO_COUNT) throw createPhotoCountError();
+    await updateListingRow(transaction, listingId, { photos });
+  });
+}
+
+/** The files stay, because another listing can hold the same photo. */
+export function removePhoto(database: Database, listingId: string, photoUrl: string): Promise<void> {
+  return changeListing(database, listingId, async (transaction, listing) => {
+    const photos = without(listing.photos, photoUrl);
+    if (listing.status === 'live' && photos.length === 0) throw new ListingRuleError('last_photo', listingId);
+    await updateListingRow(transaction, listingId, { photos });
+  });
+}
+
+export function setCoverPhoto(database: Database, listingId: string, photoUrl: string): Promise<void> {
+  return changeListing(database, listingId, async (transaction, listing) => {
+    if (!listing.photos.includes(photoUrl)) throw createNotFoundError('photo', photoUrl);
+    await updateListingRow(transaction, listingId, { photos: union([photoUrl], listing.photos) });
+  });
+}
