@@ -28,6 +28,7 @@ export function readDevelopmentConfig(environment: NodeJS.ProcessEnv): Developme
       additionalPasskeyOrigins: [new URL(variables.PREVIEW_URL).origin],
       hashSecret: 'development-only-hash-secret-0123456789',
       trustedProxyCount: 0,
+      assistantTimeoutMs: 12_000,
       photoDirectory: fileURLToPath(new URL('../data/photos', import.meta.url)),
       mobileApp: {
         bundleId: 'in.deskari.app',

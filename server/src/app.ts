@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
+import { createAdminRouter } from './admin/admin.routes.js';
 import type { Dependencies } from './dependencies.js';
 import { createNotFoundError } from './http/apiError.js';
 import { createApiRouter } from './http/apiRouter.js';
@@ -27,6 +28,7 @@ export function createApp(dependencies: Dependencies, entryPointHandler?: Reques
   app.use(createApiRouter(apiRoutes, dependencies));
   app.use(createPhotoRouter(config.photoDirectory));
   app.use(createLinkRouter(config.mobileApp));
+  app.use(createAdminRouter(dependencies));
 
   app.use((request) => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { databaseUrlSchema, parseEnvironment } from './environment.js';
 import type { KannelConfig } from './gateways/kannelSmsGateway.js';
+import type { ModelServerConfig } from './gateways/openAiClient.js';
 import type { SmtpConfig } from './gateways/smtpMailer.js';
 import { createCommaListSchema } from './http/common.schemas.js';
 
@@ -16,6 +17,8 @@ export interface MobileAppConfig {
 
 export interface ServerConfig {
   port: number;
+  /** The address to listen on; the default is every interface. */
+  host?: string;
   databaseUrl: string;
   /** An origin, without a trailing slash. */
   publicBaseUrl: string;
@@ -25,6 +28,8 @@ export interface ServerConfig {
   hashSecret: string;
   trustedProxyCount: number;
   photoDirectory: string;
+  /** The deadline of one assistant turn. */
+  assistantTimeoutMs: number;
   mobileApp: MobileAppConfig;
 }
 
@@ -33,6 +38,8 @@ export interface ProductionConfig {
   logLevel: Level;
   smtp: SmtpConfig;
   kannel: KannelConfig;
+  llm: ModelServerConfig;
+  transcription: ModelServerConfig;
 }
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -45,6 +52,7 @@ export const portSchema = z.coerce.number().int().min(0).max(65_535).default(400
 
 const environmentSchema = z.object({
   PORT: portSchema,
+  HOST: z.string().optional(),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
   DATABASE_URL: databaseUrlSchema,
   PUBLIC_BASE_URL: httpUrlSchema,
@@ -68,6 +76,14 @@ const environmentSchema = z.object({
   SMS_TEMPLATE_ENQUIRY_CLOSED: z.string(),
   SMS_TEMPLATE_ENQUIRY_OVERDUE: z.string(),
   SMS_TEMPLATE_ENQUIRY_EXPIRED: z.string(),
+  LLM_BASE_URL: httpUrlSchema,
+  LLM_MODEL: z.string(),
+  LLM_API_KEY: z.string(),
+  TRANSCRIPTION_BASE_URL: httpUrlSchema,
+  TRANSCRIPTION_MODEL: z.string(),
+  TRANSCRIPTION_API_KEY: z.string(),
+  // The app abandons a request after 15 seconds.
+  ASSISTANT_TIMEOUT_MS: z.coerce.number().int().min(1000).max(14_000).default(12_000),
 });
 
 export function readConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
@@ -75,12 +91,14 @@ export function readConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
   return {
     server: {
       port: variables.PORT,
+      host: variables.HOST,
       databaseUrl: variables.DATABASE_URL,
       publicBaseUrl: new URL(variables.PUBLIC_BASE_URL).origin,
       additionalPasskeyOrigins: [],
       hashSecret: variables.HASH_SECRET,
       trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
       photoDirectory: variables.PHOTO_DIRECTORY,
+      assistantTimeoutMs: variables.ASSISTANT_TIMEOUT_MS,
       mobileApp: {
         bundleId: variables.APP_BUNDLE_ID,
         appleTeamId: variables.APPLE_TEAM_ID,
@@ -89,6 +107,12 @@ export function readConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
     },
     logLevel: variables.LOG_LEVEL,
     smtp: { url: variables.SMTP_URL, from: variables.MAIL_FROM },
+    llm: { baseUrl: variables.LLM_BASE_URL, model: variables.LLM_MODEL, apiKey: variables.LLM_API_KEY },
+    transcription: {
+      baseUrl: variables.TRANSCRIPTION_BASE_URL,
+      model: variables.TRANSCRIPTION_MODEL,
+      apiKey: variables.TRANSCRIPTION_API_KEY,
+    },
     kannel: {
       baseUrl: variables.KANNEL_URL,
       username: variables.KANNEL_USERNAME,

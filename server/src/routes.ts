@@ -1,5 +1,6 @@
 import type { Route } from './http/route.js';
 import { searchRoutes } from './modules/search/search.routes.js';
+import { assistantRoutes } from './modules/assistant/assistant.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { cityRoutes } from './modules/cities/city.routes.js';
 import { enquiryRoutes } from './modules/enquiries/enquiry.routes.js';
@@ -14,6 +15,7 @@ import { userRoutes } from './modules/users/user.routes.js';
 
 export const apiRoutes: Route[] = [
   ...searchRoutes,
+  ...assistantRoutes,
   ...authRoutes,
   ...cityRoutes,
   ...enquiryRoutes,

@@ -56,7 +56,7 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
 
   const httpServer = createServer(createApp(dependencies, options.createEntryPointHandler?.(dependencies)));
   socketServer.attach(httpServer);
-  await once(httpServer.listen(config.port), 'listening');
+  await once(httpServer.listen(config.port, config.host), 'listening');
 
   return {
     port: getListeningPort(httpServer),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useUnreadEnquiryCount } from '@/hooks/useEnquiries';
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { HomeScreen } from '@/screens/discovery/HomeScreen';
 import { OnboardingScreen } from '@/screens/discovery/OnboardingScreen';
 import { EnquiriesScreen } from '@/screens/enquiries/EnquiriesScreen';
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Assistant" component={AssistantScreen} />
       <Tab.Screen name="Enquiries" component={EnquiriesScreen} options={{ tabBarBadge: unreadCount }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -10,14 +10,17 @@ import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, generateDatabaseUrl } from '../../dev/databases.js';
 import { createLogger } from '../../src/logger.js';
 import { startApiServer } from '../../src/server.js';
+import { FakeLlmClient, FakeTranscriber } from './assistantFakes.js';
 import { FakeClock, FakeMailer, FakeSmsGateway } from './fakes.js';
 
 export const clock = new FakeClock();
 export const mailer = new FakeMailer();
 export const smsGateway = new FakeSmsGateway();
+export const llmClient = new FakeLlmClient();
+export const transcriber = new FakeTranscriber();
 export const logLines = [];
 
-const gateways = { mailer, smsGateway };
+const gateways = { mailer, smsGateway, llmClient, transcriber };
 const logger = createLogger('info', { write: (line) => logLines.push(line) });
 
 export const config = {
@@ -27,6 +30,7 @@ export const config = {
   additionalPasskeyOrigins: [],
   hashSecret: 'test-only-hash-secret-0123456789abcdef',
   trustedProxyCount: 0,
+  assistantTimeoutMs: 12_000,
   photoDirectory: await mkdtemp(path.join(tmpdir(), 'deskari-photos-')),
   mobileApp: {
     bundleId: 'in.deskari.app',

@@ -9,7 +9,7 @@ export const errors = {
     code_attempts_exhausted: 'Too many wrong tries. Ask for a new code.',
     invalid_passkey: 'That passkey didn’t work. Try again, or use a code.',
     audio_too_long: 'Keep your voice request under 60 seconds.',
-    speech_not_recognized: 'We couldn’t make out what you said. Try again, or type it.',
+    speech_not_recognized: 'We didn’t catch that. Try again, or type it.',
     unauthenticated: 'Sign in to continue.',
     own_space: 'You manage this space, so you can’t enquire about it or review it.',
     review_not_allowed: 'You can review a space once it has replied to your enquiry.',
