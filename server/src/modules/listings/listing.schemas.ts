@@ -23,9 +23,18 @@ const MAX_SEAT_COUNT = 10_000;
 const MAX_PRICE_INR = 100_000_000;
 
 const typedAmenitySchema = createChoiceSchema(amenitySchema.options, AMENITY_LABELS, {
+  wifi: ['Internet', 'High-speed internet'],
+  power_backup: ['Generator'],
+  near_metro: ['Metro'],
+  meeting_rooms: ['Meeting room', 'Conference room', 'Conference rooms'],
+  tea_coffee: ['Tea', 'Coffee'],
+  parking: ['Car parking'],
   access_24x7: ['24x7', '24/7', '24x7 access'],
-  air_conditioning: ['AC'],
-  meeting_rooms: ['Meeting room'],
+  air_conditioning: ['AC', 'Air conditioned'],
+  printing: ['Printer'],
+  lockers: ['Locker'],
+  phone_booths: ['Phone booth'],
+  cafeteria: ['Cafe', 'Canteen'],
 });
 
 /** Upper case, so that "blr-01" and "BLR-01" are one listing. It may be empty. */
@@ -35,12 +44,18 @@ export const listingCodeSchema = createLineSchema(50).transform((code) => code.t
 export function createCitySchema(cities: readonly CityRow[]): z.ZodType<string, string> {
   return createRequiredLineSchema()
     .transform((name) => findCityByName(cities, name)?.id)
-    .pipe(z.string('is not a city that Deskari covers'));
+    .pipe(z.string('must be one city that Deskari covers, such as Bengaluru'));
 }
 
 export const listingFieldsSchema = z.object({
   name: createRequiredLineSchema(100),
-  type: createChoiceSchema(spaceTypeSchema.options, SPACE_TYPE_LABELS, { coworking: ['Coworking space'] }),
+  type: createChoiceSchema(spaceTypeSchema.options, SPACE_TYPE_LABELS, {
+    coworking: ['Coworking space'],
+    hot_desk: ['Hot desks', 'Flexi desk'],
+    private_office: ['Cabin', 'Private cabins'],
+    managed_office: ['Managed'],
+    virtual_office: ['Virtual'],
+  }),
   locality: createRequiredLineSchema(100).pipe(localityNameSchema),
   addressLine: createRequiredLineSchema(200),
   lat: createDegreesSchema('N', 6, 38),
@@ -55,7 +70,7 @@ export const listingFieldsSchema = z.object({
 
 export const optionFieldsSchema = z.object({
   plan: createChoiceSchema(planSchema.options, PLAN_LABELS, {
-    day: ['Daily', 'Per day'],
+    day: ['Daily', 'Per day', 'Day pass'],
     monthly: ['Month', 'Per month'],
   }),
   label: createRequiredLineSchema(100),
@@ -63,8 +78,22 @@ export const optionFieldsSchema = z.object({
   priceInr: createAmountSchema(MAX_PRICE_INR),
   gstIncluded: createRequiredLineSchema().pipe(
     z.stringbool({
-      truthy: ['yes', 'y', 'true', '1', 'included', 'inclusive'],
-      falsy: ['no', 'n', 'false', '0', 'excluded', 'exclusive', 'extra'],
+      truthy: ['yes', 'y', 'true', '1', 'included', 'inclusive', 'incl', 'incl.', 'gst included'],
+      falsy: [
+        'no',
+        'n',
+        'false',
+        '0',
+        'excluded',
+        'exclusive',
+        'excl',
+        'excl.',
+        'not included',
+        'extra',
+        'gst extra',
+        '+gst',
+        '+ gst',
+      ],
       error: 'must be yes or no',
     }),
   ),

@@ -3,12 +3,11 @@
 import { z } from 'zod';
 
 import { createTextSchema } from '../../http/common.schemas.js';
+import { parseTypedAmount } from '../../utils/typedAmount.js';
 import { normalizeName } from '../cities/cityName.js';
 
 /** Digits that are ungrouped, in Indian groups or in thousands. Three decimals could be a thousands group. */
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d?(,\d\d)*,\d{3}|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/;
-const CURRENCY_PREFIX_PATTERN = /^(₹|rs\.?|inr) ?/i;
-const CURRENCY_SUFFIX_PATTERN = / ?(\/-|₹|rs\.?|inr)$/i;
 const MAX_VALUE_LENGTH = 100;
 
 /** One line of text, with each run of white space reduced to a space. It may be empty. */
@@ -39,10 +38,10 @@ export function createCountSchema(maxCount: number): z.ZodType<number, string> {
   );
 }
 
-/** Reads "8500", "₹8,500", "Rs. 8,500/-" and "1,80,000.00" as whole rupees. */
+/** Reads "8500", "₹8,500", "Rs. 8,500/-" and "1.8 lakh" as whole rupees. */
 export function createAmountSchema(maxAmountInr: number): z.ZodType<number, string> {
   return createRequiredLineSchema()
-    .transform((text) => text.replace(CURRENCY_PREFIX_PATTERN, '').replace(CURRENCY_SUFFIX_PATTERN, ''))
+    .transform((text) => String(parseTypedAmount(text) ?? text))
     .pipe(createWholeNumberSchema(maxAmountInr, 'must be one amount in whole rupees, such as ₹8,500'));
 }
 
@@ -53,10 +52,10 @@ export function createDegreesSchema(
   max: number,
 ): z.ZodType<number, string> {
   const rangeMessage = `must be inside India, from ${min} to ${max}`;
-  const pattern = new RegExp(`^[+-]?\\d+(\\.\\d+)? ?°? ?${hemisphere}?$`, 'i');
+  const pattern = new RegExp(`^[+-]?\\d+([.,]\\d+)? ?°? ?${hemisphere}?$`, 'i');
   return createRequiredLineSchema()
     .pipe(z.string().regex(pattern, `must be in decimal degrees, such as ${min + 6}.5946`))
-    .transform((text) => Number.parseFloat(text))
+    .transform((text) => Number.parseFloat(text.replace(',', '.')))
     .pipe(z.number().min(min, rangeMessage).max(max, rangeMessage));
 }
 
@@ -72,6 +71,6 @@ export function createChoiceSchema<Value extends string>(
     for (const name of names) valuesByName.set(normalizeName(name), value);
   }
   return createRequiredLineSchema()
-    .transform((text) => valuesByName.get(normalizeName(text)))
+    .transform((text): unknown => valuesByName.get(normalizeName(text)))
     .pipe(z.literal(values, `must be one of: ${values.map((value) => labels[value]).join(', ')}`));
 }
