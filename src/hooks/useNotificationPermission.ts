@@ -1,7 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-
 import { usePlatformServices, type PermissionState } from '@/platform';
+
+import { usePermission } from './usePermission';
 
 interface NotificationPermission {
   /** Undefined until the system has answered. */
@@ -12,17 +11,10 @@ interface NotificationPermission {
 
 export function useNotificationPermission(): NotificationPermission {
   const { notifications } = usePlatformServices();
-  const [permission, setPermission] = useState<PermissionState>();
-
-  useEffect(() => {
-    const readPermission = (): void => void notifications.getPermission().then(setPermission);
-    readPermission();
-    // The permission can change in the system settings while the app is in the background.
-    return focusManager.subscribe(readPermission);
-  }, [notifications]);
+  const { permission, requestPermission } = usePermission(notifications);
 
   async function enableNotifications(): Promise<void> {
-    if (permission === 'undetermined') setPermission(await notifications.requestPermission());
+    if (permission === 'undetermined') await requestPermission();
     else await notifications.openSettings();
   }
 

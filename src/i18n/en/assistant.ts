@@ -1,1 +1,56 @@
-export const assistant = {} as const;
+export const assistant = {
+  title: 'Assistant',
+  remainingTurns_zero: 'No questions left today',
+  remainingTurns_one: '1 question left today',
+  remainingTurns_other: '{{count}} questions left today',
+  newSearch: 'New search',
+  historyErrorTitle: 'Couldn’t load your searches',
+  bar: { title: 'Ask the assistant', example: '“A cabin for 6, under 60k”' },
+  signedOut: {
+    title: 'Just say what you need',
+    message:
+      'Sign in to describe your workspace by text or voice, and get a shortlist with a verdict on each space.',
+    action: 'Sign in',
+    prompt: 'Sign in to ask the assistant',
+  },
+  intro: {
+    title: 'What do you need?',
+    message: 'Tell us your team size, budget or area. We’ll shortlist up to five spaces.',
+    historyHint: 'Earlier searches are above',
+    examplesTitle: 'Try asking',
+    examples: {
+      cabin: 'A cabin for 4 with parking, under 30k a month',
+      hotDesk: 'A hot desk for a day in {{city}}',
+      team: 'Monthly space for 20 people with meeting rooms',
+      address: 'A virtual office for GST registration, billed monthly',
+    },
+  },
+  thinking: 'Finding spaces for you…',
+  criteria: 'Understood as: {{criteria}}',
+  verdicts: { best: 'Best match', good: 'Good fit', stretch: 'Stretch' },
+  compareAll: 'Compare all',
+  compareTruncated: 'Comparing the top {{spaceCount}} matches',
+  seeInResults: 'See in results',
+  composer: {
+    placeholder: 'Type, or hold the mic to talk',
+    textOnlyPlaceholder: 'Type what you need',
+    offline: 'The assistant needs an internet connection.',
+    limitReached: 'You’ve used today’s questions. You get more at midnight, India time.',
+    browse: 'Browse',
+    retry: 'Retry',
+  },
+  voice: {
+    request: 'Voice request',
+    record: 'Record a voice request',
+    recordHint: 'Starts recording. Activate again to send.',
+    send: 'Send recording',
+    slideToCancel: 'Slide to cancel',
+    secondsLeft: '{{secondCount}}s left',
+    notices: {
+      failure: 'Couldn’t record. Try again, or type your request.',
+      granted: 'Now hold the mic and speak.',
+      denied: 'The microphone is off for Deskari. You can still type.',
+      undetermined: 'Allow the microphone to ask by voice.',
+    },
+  },
+} as const;

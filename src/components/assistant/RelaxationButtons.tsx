@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schema } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import type { SendRequest } from '@/hooks/useAskAssistant';
+import { formatSpaceCount, joinLabels } from '@/utils/spaceLabels';
+
+export interface TurnProps {
+  turn: Schema<'AssistantTurn'>;
+  canAsk: boolean;
+  onAsk: SendRequest;
+}
+
+export function RelaxationButtons({ turn, canAsk, onAsk }: TurnProps): ReactElement[] {
+  const { t } = useTranslation();
+
+  return turn.relaxations.map(({ filter, spaceCount }, index) => {
+    const text =
+      filter === 'localities'
+        ? t('discovery.empty.searchCity', { city: turn.cityName })
+        : t(`discovery.empty.relaxations.${filter}`);
+    return (
+      <Button
+        key={filter}
+        variant={index === 0 ? 'primary' : 'outline'}
+        size="small"
+        label={joinLabels([text, formatSpaceCount(spaceCount)])}
+        isDisabled={!canAsk}
+        onPress={() => onAsk({ inputMode: 'text', text, relaxedFilter: filter, previousTurnId: turn.id })}
+      />
+    );
+  });
+}

@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { Schema } from '@/api/types';
+import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import type { SendRequest } from '@/hooks/useAskAssistant';
+import { useAssistantTurns } from '@/hooks/useAssistantTurns';
+import { spacing } from '@/theme';
+import { formatRecentInstant } from '@/utils/date';
+
+import { SearchDivider } from './SearchDivider';
+import { TurnView } from './TurnView';
+
+interface TurnListProps {
+  /** Newest first. */
+  earlierTurns: Schema<'AssistantTurn'>[];
+  /** The current entry. Each time its `key` changes, the list scrolls to its first line. */
+  children: ReactElement;
+  canAsk: boolean;
+  onAsk: SendRequest;
+}
+
+/** Inverted, so that loading older turns does not move the visible ones. */
+export function TurnList({ earlierTurns, children, canAsk, onAsk }: TurnListProps): ReactElement {
+  const turnsQuery = useAssistantTurns();
+  const listRef = useRef<FlatList<Schema<'AssistantTurn'>>>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [entryHeight, setEntryHeight] = useState(0);
+
+  // Not on every change of listHeight, which would move the list when the keyboard opens.
+  const isMeasured = listHeight > 0;
+  const scrollToEntry = useEffectEvent(() => {
+    listRef.current?.scrollToOffset({ offset: Math.max(0, entryHeight - listHeight), animated: false });
+  });
+  useEffect(() => {
+    if (isMeasured) scrollToEntry();
+  }, [children.key, entryHeight, isMeasured]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="assistant-turns"
+      inverted
+      data={earlierTurns}
+      renderItem={({ item }) => (
+        <View style={styles.entry}>
+          {!item.isFollowUp && <SearchDivider label={formatRecentInstant(item.createdAt)} />}
+          <TurnView turn={item} canAsk={canAsk} onAsk={onAsk} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View
+          onLayout={({ nativeEvent }) => setEntryHeight(nativeEvent.layout.height)}
+          style={[styles.entry, { minHeight: listHeight }]}
+        >
+          {children}
+        </View>
+      }
+      ListFooterComponent={<PagingFooter query={turnsQuery} />}
+      initialNumToRender={2}
+      windowSize={7}
+      onEndReached={() => loadNextPage(turnsQuery)}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  entry: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,52 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { getRemainingTurnCount, listTurns } from '@/api/assistant.api';
+import type { Schema } from '@/api/types';
+import { isServingCacheDuringOutage, queryClient } from '@/query/queryClient';
+
+const PAGE_SIZE = 10;
+const QUOTA_POLL_INTERVAL_MS = 30_000;
+
+const assistantKeys = {
+  all: ['assistant'],
+  turns: ['assistant', 'turns'],
+  quota: ['assistant', 'quota'],
+} as const;
+
+export function invalidateAssistantQueries(): void {
+  void queryClient.invalidateQueries({ queryKey: assistantKeys.all });
+}
+
+export function cacheNewTurn(turn: Schema<'AssistantTurn'>): void {
+  queryClient.setQueryData<InfiniteData<Schema<'AssistantTurnPage'>>>(assistantKeys.turns, (data) => {
+    const [firstPage = { items: [], nextCursor: null }, ...olderPages] = data?.pages ?? [];
+    const items = [turn, ...firstPage.items.filter(({ id }) => id !== turn.id)];
+    return { pages: [{ ...firstPage, items }, ...olderPages], pageParams: data?.pageParams ?? [''] };
+  });
+}
+
+/** Newest first. Requires a signed-in user. */
+export function useAssistantTurns(): UseInfiniteQueryResult<Schema<'AssistantTurn'>[]> {
+  return useInfiniteQuery({
+    queryKey: assistantKeys.turns,
+    queryFn: ({ pageParam }) => listTurns({ cursor: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+/** Undefined until loaded. At zero it polls, so that an open screen unlocks after midnight. */
+export function useRemainingTurnCount(): number | undefined {
+  return useQuery({
+    queryKey: assistantKeys.quota,
+    queryFn: getRemainingTurnCount,
+    refetchInterval: ({ state }) =>
+      state.data === 0 || isServingCacheDuringOutage(state) ? QUOTA_POLL_INTERVAL_MS : false,
+  }).data;
+}
