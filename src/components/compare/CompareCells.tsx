@@ -14,7 +14,7 @@ import { describePriceBasis, getGstLabel } from '@/utils/priceLabels';
 import { getAmenityLabel } from '@/utils/spaceLabels';
 
 /** A larger amount does not fit a column in the heading size. */
-const MAX_HEADING_AMOUNT_INR = 9_999_999;
+const MAX_HEADING_AMOUNT_INR = 999_999;
 
 interface CellProps {
   space: Schema<'SpaceSummary'>;

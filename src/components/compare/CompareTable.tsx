@@ -14,7 +14,8 @@ import { CompareRow, type CompareLayout } from './CompareRow';
 import { buildCompareRows } from './compareRows';
 
 const LABEL_WIDTH = 106;
-const MIN_COLUMN_WIDTH = 126;
+const MIN_COLUMN_WIDTH = 106;
+const SCROLLING_COLUMN_WIDTH = 126;
 
 export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,9 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
   const [scrollX] = useState(() => new Animated.Value(0));
 
   const labelWidth = LABEL_WIDTH * fontScale;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, (width - labelWidth) / spaces.length);
+  const fittedWidth = (width - labelWidth) / spaces.length;
+  const canFitColumns = fittedWidth >= MIN_COLUMN_WIDTH * fontScale;
+  const columnWidth = canFitColumns ? fittedWidth : SCROLLING_COLUMN_WIDTH * fontScale;
   const layout: CompareLayout = { spaces, labelWidth, columnWidth, scrollX };
 
   return (

@@ -15,7 +15,7 @@ import {
   useCompareEntries,
 } from '@/store/compare.store';
 import { showToast } from '@/store/toast.store';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes } from '@/theme';
 
 export function CompareTray(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import type { Schema } from '@/api/types';
 import { Photo } from '@/components/ui/Photo';
@@ -11,10 +11,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/theme';
 
 import { PhotoCounter } from './PhotoCounter';
+import { PHOTO_PAGING_PROPS } from './photoPaging';
 
 export const CAROUSEL_ASPECT_RATIO = 1.25;
 
-/** A shorter horizontal movement belongs to the screen's vertical scroll. */
 const SWIPE_THRESHOLD = 10;
 
 interface PhotoCarouselProps {
@@ -22,12 +22,28 @@ interface PhotoCarouselProps {
   photos: string[];
 }
 
+function allowVerticalScroll(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+  gesture.config.touchAction = 'pan-y';
+}
+
 export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const [visibleIndex, setVisibleIndex] = useState(0);
+  const pressStartX = useRef(0);
   const size = { width, height: width / CAROUSEL_ASPECT_RATIO };
+
+  function recordPressStart({ nativeEvent }: GestureResponderEvent): void {
+    pressStartX.current = nativeEvent.pageX;
+  }
+
+  function openGallery({ nativeEvent }: GestureResponderEvent, initialIndex: number): void {
+    // The photo moves with the pointer, so a swipe can also end as a press.
+    const isSwipe = Math.abs(nativeEvent.pageX - pressStartX.current) > SWIPE_THRESHOLD;
+    if (!isSwipe) navigation.navigate('Gallery', { spaceName: space.name, photos, initialIndex });
+  }
 
   return (
     <View style={size}>
@@ -35,20 +51,18 @@ export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactEleme
       <Photo path={space.cardPhotoUrl} style={StyleSheet.absoluteFill} />
       {photos.length > 0 && (
         <Carousel
+          {...PHOTO_PAGING_PROPS}
           data={photos}
-          loop={false}
-          overscrollEnabled={false}
           style={size}
-          onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])}
+          onConfigurePanGesture={allowVerticalScroll}
           onSnapToItem={setVisibleIndex}
           renderItem={({ item, index }) => (
             <Touchable
               aria-label={t('space.photo', { position: index + 1, photoCount: photos.length })}
-              onPress={() =>
-                navigation.navigate('Gallery', { spaceName: space.name, photos, initialIndex: index })
-              }
+              onPressIn={recordPressStart}
+              onPress={(event) => openGallery(event, index)}
             >
-              <Photo path={item} style={[size, index === 0 && styles.firstPhoto]} />
+              <Photo path={item} style={[size, styles.photo, index === 0 && styles.firstPhoto]} />
             </Touchable>
           )}
         />
@@ -60,6 +74,7 @@ export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  photo: { pointerEvents: 'none' },
   firstPhoto: { backgroundColor: colors.transparent },
   statusBarScrim: {
     position: 'absolute',

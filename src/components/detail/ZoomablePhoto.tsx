@@ -16,14 +16,14 @@ interface ZoomablePhotoProps {
 /** Magnifies around the fingers during a pinch, and returns to fit on release. */
 export function ZoomablePhoto({ path, accessibilityLabel }: ZoomablePhotoProps): ReactElement {
   const scale = useSharedValue(1);
-  const origin = useSharedValue([0, 0, 0]);
+  const origin = useSharedValue('0px 0px');
   const zoomStyle = useAnimatedStyle(() => ({
     transformOrigin: origin.get(),
     transform: [{ scale: scale.get() }],
   }));
 
   const pinchGesture = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => origin.set([focalX, focalY, 0]))
+    .onStart(({ focalX, focalY }) => origin.set(`${Math.round(focalX)}px ${Math.round(focalY)}px`))
     .onUpdate((event) => scale.set(clamp(event.scale, 1, MAX_SCALE)))
     .onFinalize(() => scale.set(withTiming(1, { duration: durationsMs.transition })));
 
@@ -45,5 +45,5 @@ export function ZoomablePhoto({ path, accessibilityLabel }: ZoomablePhotoProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  photo: { flex: 1, backgroundColor: colors.transparent },
+  photo: { flex: 1, backgroundColor: colors.transparent, pointerEvents: 'none' },
 });
