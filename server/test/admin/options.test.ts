@@ -1,0 +1,103 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { getPublicSpace, listFieldErrors, postForm, signInAsAdmin } from '../support/admin.js';
+import { createTestSpace } from '../support/spaces.js';
+import { database } from '../support/testServer.js';
+
+const OPTION_FORM = { plan: 'day', label: 'Day pass', seats: '1', priceInr: '500', gstIncluded: 'true' };
+const TWO_OPTIONS = [{ label: 'Dedicated desk' }, { label: 'Flexible desk' }];
+
+let admin;
+
+beforeEach(async () => {
+  admin = await signInAsAdmin();
+});
+
+function postOption(space, optionId, overrides = {}) {
+  return postForm(admin, `/listings/${space.id}/options/${optionId}`, { ...OPTION_FORM, ...overrides });
+}
+
+function postArchive(option) {
+  return postForm(admin, `/listings/${option.spaceId}/options/${option.id}/archive`);
+}
+
+describe('saving', () => {
+  it.each([
+    ['₹8,500', 8500],
+    ['Rs. 8,500/-', 8500],
+    ['1,80,000.00', 180_000],
+  ])('reads the price %s as %i', async (typedPrice, priceInr) => {
+    const space = await createTestSpace({ planOptions: [] });
+
+    await postOption(space, 'new', { priceInr: typedPrice }).expect(303);
+
+    const { planOptions } = await getPublicSpace(space.id);
+    expect(planOptions).toMatchObject([{ plan: 'day', label: 'Day pass', priceInr, gstIncluded: true }]);
+  });
+
+  it.each(['8.500', '8,50', '8000-9000', '499.50', '0'])('rejects the price %s', async (priceInr) => {
+    const space = await createTestSpace();
+
+    const response = await postOption(space, 'new', { priceInr }).expect(400);
+
+    expect(listFieldErrors(response)).toEqual([expect.stringMatching(/^Price must be/)]);
+  });
+
+  it('rejects a label that the plan already has', async () => {
+    const space = await createTestSpace();
+
+    const response = await postOption(space, 'new', { plan: 'monthly', label: 'dedicated DESK' }).expect(400);
+
+    expect(listFieldErrors(response)).toEqual(['Label is used by another option of this plan.']);
+  });
+
+  it('edits an option under the same id', async () => {
+    const space = await createTestSpace();
+    const [{ id }] = space.planOptions;
+
+    await postOption(space, id).expect(303);
+
+    expect((await getPublicSpace(space.id)).planOptions).toMatchObject([{ id, priceInr: 500 }]);
+  });
+
+  it('does not find an option of another listing', async () => {
+    const space = await createTestSpace();
+    const otherSpace = await createTestSpace();
+
+    await postOption(space, otherSpace.planOptions[0].id).expect(404);
+  });
+});
+
+describe('archiving', () => {
+  it('hides the option from the app', async () => {
+    const space = await createTestSpace({ planOptions: TWO_OPTIONS });
+
+    await postArchive(space.planOptions[0]).expect(303);
+
+    expect((await getPublicSpace(space.id)).planOptions).toMatchObject([{ label: 'Flexible desk' }]);
+  });
+
+  it('keeps the row', async () => {
+    const space = await createTestSpace({ status: 'paused' });
+
+    await postArchive(space.planOptions[0]).expect(303);
+
+    expect(await database.selectFrom('planOptions').select('isArchived').execute()).toEqual([
+      { isArchived: true },
+    ]);
+  });
+
+  it('is refused for the last option of a live listing', async () => {
+    const space = await createTestSpace();
+
+    await postArchive(space.planOptions[0]).expect(409, /A live listing needs a plan option/);
+  });
+
+  it('leaves a live listing one option under concurrent requests', async () => {
+    const space = await createTestSpace({ planOptions: TWO_OPTIONS });
+
+    await Promise.all(space.planOptions.map(postArchive));
+
+    expect((await getPublicSpace(space.id)).planOptions).toHaveLength(1);
+  });
+});
