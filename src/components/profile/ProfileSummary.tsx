@@ -18,6 +18,7 @@ export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contact = user.phone ? formatPhoneNumber(user.phone).replaceAll(' ', NO_BREAK_SPACE) : user.email;
+  const hasLongName = user.name.length > MAX_LARGE_NAME_LENGTH;
 
   function openEditor(): void {
     navigation.navigate('EditProfile');
@@ -25,10 +26,10 @@ export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement
 
   return (
     <View style={styles.header}>
-      <Avatar name={user.name} size="large" background="accent" />
+      <Avatar name={user.name} size={hasLongName ? 'regular' : 'large'} background="accent" />
       <Pressable accessible={false} tabIndex={-1} onPress={openEditor} style={styles.text}>
         <Typography
-          variant={user.name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'title'}
+          variant={hasLongName ? 'bodyStrong' : 'title'}
           color="textOnPrimary"
           role="heading"
           numberOfLines={2}
