@@ -80,7 +80,7 @@ test('results list', async ({ page, context, api }) => {
   await openResults(page, api, { teamSize: 6, budgetMaxInr: 60_000 });
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
-  await page.getByTestId('results-list').evaluate((list) => list.scrollTo(0, 0));
+  await page.getByTestId('results-list').evaluate((list) => list.scroll(0, 0));
   await captureScreen(page, 'results');
 
   await page.getByRole('button', { name: /^Sort by/ }).click();

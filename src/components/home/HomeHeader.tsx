@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AssistantBar } from '@/components/assistant/AssistantBar';
 import { PlanToggle } from '@/components/spaces/PlanToggle';
 import { Chip } from '@/components/ui/Chip';
 import { Typography } from '@/components/ui/Typography';
@@ -34,6 +35,7 @@ export function HomeHeader(): ReactElement {
       <Typography variant="title" color="textOnPrimary" role="heading">
         {t('discovery.home.title')}
       </Typography>
+      <AssistantBar />
     </View>
   );
 }
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  cityChip: { flexShrink: 1, paddingHorizontal: spacing.md },
+  cityChip: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: 10 },
 });

@@ -10,17 +10,20 @@ import { PressableCard } from '@/components/ui/PressableCard';
 import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
-import { radii, sizes, spacing } from '@/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 import { formatDistance, getAmenityLabel, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';
 
 const COMPARE_CHECKBOX_WIDTH = 116;
+/** The part of the checkbox's width that grows with the system text size. */
+const COMPARE_LABEL_WIDTH = 62;
 
 export function SpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const transitLabels = space.amenities.filter((amenity) => amenity === 'near_metro').map(getAmenityLabel);
+  const checkboxWidth =
+    COMPARE_CHECKBOX_WIDTH + COMPARE_LABEL_WIDTH * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
 
   return (
     <PressableCard
@@ -42,13 +45,16 @@ export function SpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElemen
           <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} />
         </View>
         <Typography variant="small" color="textSecondary" numberOfLines={2}>
-          {joinLabels([space.locality, formatDistance(space), ...transitLabels])}
+          {joinLabels([space.locality, formatDistance(space)])}
         </Typography>
-        <View style={[styles.price, { marginRight: COMPARE_CHECKBOX_WIDTH * fontScale }]}>
+        <View style={[styles.price, { marginRight: checkboxWidth }]}>
           <SpacePrice space={space} plan={plan} size="large" />
         </View>
       </View>
-      <Badge tone="surface" label={getSpaceTypeLabel(space.type)} style={styles.typeBadge} />
+      <View style={styles.badges}>
+        <Badge tone="surface" label={getSpaceTypeLabel(space.type)} />
+        {space.amenities.includes('near_metro') && <Badge label={getAmenityLabel('near_metro')} />}
+      </View>
     </PressableCard>
   );
 }
@@ -71,7 +77,15 @@ export function SpaceCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2 },
-  typeBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: sizes.button,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+  },
   saveButton: { position: 'absolute', top: 10, right: 10 },
   compareCheckbox: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -157,7 +157,7 @@ export const discovery = {
     searchArea: 'Search this area',
     zoomIn: 'Zoom in to see all',
     empty: 'No spaces match here. Move the map or remove a filter.',
-    offline: 'Connect to the internet to search this area.',
+    offline: 'Go online to search this area.',
     loadFailure: 'The map couldn’t load, so here’s the list.',
     showMyLocation: 'Show my location',
   },

@@ -119,7 +119,7 @@ describe('area search', () => {
     act(() => services.network.setOnline(false));
 
     expect(screen.getByRole('button', { name: 'Search this area' })).toBeDisabled();
-    expect(screen.getByText('Connect to the internet to search this area.')).toBeVisible();
+    expect(screen.getByText('Go online to search this area.')).toBeVisible();
   });
 });
 
