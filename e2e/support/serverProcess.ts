@@ -3,9 +3,16 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 
 import { expect } from '@playwright/test';
-import { Client, escapeIdentifier } from 'pg';
+import { Client } from 'pg';
 
 import { listenOnFreePort } from '../../dev/listen';
+
+interface ServerResources {
+  url: string;
+  databaseUrl: string;
+  /** Environment variables for the server process. */
+  variables: Record<string, string>;
+}
 
 export const SERVER_START_TIMEOUT_MS = 180_000;
 const POSTGRES_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
@@ -16,11 +23,10 @@ function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-async function dropDatabase(databaseName: string) {
-  const client = new Client(getDatabaseUrl('postgres'));
+export async function executeSql(databaseUrl: string, statement: string) {
+  const client = new Client(databaseUrl);
   await client.connect();
-  await client.query(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
-  await client.end();
+  await client.query(statement).finally(() => client.end());
 }
 
 async function isHealthy(url: string) {
@@ -30,16 +36,31 @@ async function isHealthy(url: string) {
   );
 }
 
-/** Runs the development server on a free port and a new database for the duration of `action`. */
-export async function runWithServer(action: (server: { url: string; databaseUrl: string }) => Promise<void>) {
+/** Provides a free port and a new, empty database for the duration of `action`. */
+export async function runWithServerResources(action: (resources: ServerResources) => Promise<void>) {
   const { url, port, close: releasePort } = await listenOnFreePort();
   await releasePort();
   const databaseName = `deskari_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = getDatabaseUrl(databaseName);
+  const maintenanceUrl = getDatabaseUrl('postgres');
 
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+  await executeSql(maintenanceUrl, `create database ${databaseName} template template0 encoding 'UTF8'`);
+  try {
+    await action({ url, databaseUrl, variables: { PORT: String(port), DATABASE_URL: databaseUrl } });
+  } finally {
+    await executeSql(maintenanceUrl, `drop database ${databaseName} with (force)`);
+  }
+}
+
+/** Runs Node in server/ for the duration of `action`, which starts once the server is healthy. */
+export async function runWithServerProcess(
+  nodeArguments: string[],
+  { url, variables }: Pick<ServerResources, 'url' | 'variables'>,
+  action: () => Promise<void>,
+) {
+  const serverProcess = spawn(process.execPath, nodeArguments, {
     cwd: 'server',
-    env: { ...process.env, PORT: String(port), DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...variables },
     stdio: ['ignore', process.env.SERVER_LOG ? 'inherit' : 'ignore', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');
@@ -48,11 +69,17 @@ export async function runWithServer(action: (server: { url: string; databaseUrl:
     await expect
       .poll(() => serverProcess.exitCode !== null || isHealthy(url), { timeout: SERVER_START_TIMEOUT_MS })
       .toBe(true);
-    expect(serverProcess.exitCode, 'exit code of server/dev/main.ts after startup').toBeNull();
-    await action({ url, databaseUrl });
+    expect(serverProcess.exitCode, `exit code of ${nodeArguments.at(-1)} after startup`).toBeNull();
+    await action();
   } finally {
     serverProcess.kill();
     await exit;
-    await dropDatabase(databaseName);
   }
+}
+
+/** Runs the development server on a free port and a new database for the duration of `action`. */
+export function runWithServer(action: (server: ServerResources) => Promise<void>) {
+  return runWithServerResources((resources) =>
+    runWithServerProcess(['--import', 'tsx', 'dev/main.ts'], resources, () => action(resources)),
+  );
 }

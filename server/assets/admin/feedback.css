@@ -72,7 +72,13 @@
   }
 }
 
+/* A popover's backdrop passes clicks through, which could press a button behind it. */
+body:has(:popover-open) {
+  pointer-events: none;
+}
+
 dialog {
+  pointer-events: auto;
   width: min(420px, 100% - 2 * var(--page-margin));
   padding: 28px;
   border: 0;

@@ -37,8 +37,17 @@
 
 .photo-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(165px, 1fr));
-  gap: 4px 12px;
+  grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
+  gap: 12px;
+
+  li {
+    border: 1px solid var(--border);
+    border-radius: var(--radius-field);
+  }
+
+  .thumbnail {
+    border-radius: var(--radius-field) var(--radius-field) 0 0;
+  }
 }
 
 .photo-actions {
@@ -46,6 +55,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
+  padding: 0 8px;
 
   .button.quiet {
     padding: 0 4px;
@@ -110,7 +120,12 @@
   }
 
   .photo-grid {
-    grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(150px, 1fr));
+    gap: 8px;
+  }
+
+  .photo-actions {
+    padding: 0 4px;
   }
 
   .upload-form {
