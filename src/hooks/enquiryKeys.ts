@@ -16,7 +16,7 @@ export const enquiryKeys = {
 
 async function restartQueries(queryKey: QueryKey): Promise<void> {
   // Invalidation alone keeps a running first fetch, whose response can predate the change.
-  await queryClient.cancelQueries({ queryKey, type: 'active' });
+  void queryClient.cancelQueries({ queryKey, type: 'active' });
   await queryClient.invalidateQueries({ queryKey });
 }
 

@@ -1,7 +1,7 @@
 import { createPersistedStore } from './persistedStore';
 
 interface DraftState {
-  /** Composer text by enquiry id. */
+  /** Composer text by key. A thread uses its enquiry id. */
   drafts: Record<string, string>;
 }
 
@@ -9,17 +9,17 @@ const useDraftStore = createPersistedStore<DraftState>({ name: 'drafts', scope: 
   drafts: {},
 }));
 
-export function useDraft(enquiryId: string): string {
-  return useDraftStore((state) => state.drafts[enquiryId] ?? '');
+export function useDraft(draftKey: string): string {
+  return useDraftStore((state) => state.drafts[draftKey] ?? '');
 }
 
-export function setDraft(enquiryId: string, text: string): void {
-  const { [enquiryId]: _previousText, ...otherDrafts } = useDraftStore.getState().drafts;
-  useDraftStore.setState({ drafts: text === '' ? otherDrafts : { ...otherDrafts, [enquiryId]: text } });
+export function setDraft(draftKey: string, text: string): void {
+  const { [draftKey]: _previousText, ...otherDrafts } = useDraftStore.getState().drafts;
+  useDraftStore.setState({ drafts: text === '' ? otherDrafts : { ...otherDrafts, [draftKey]: text } });
 }
 
 /** Adds `text` as a new paragraph, so that nothing already typed is overwritten. */
-export function appendToDraft(enquiryId: string, text: string): void {
-  const draft = useDraftStore.getState().drafts[enquiryId] ?? '';
-  if (!draft.endsWith(text)) setDraft(enquiryId, `${draft.trim()}\n\n${text}`.trim());
+export function appendToDraft(draftKey: string, text: string): void {
+  const draft = useDraftStore.getState().drafts[draftKey] ?? '';
+  if (!draft.endsWith(text)) setDraft(draftKey, `${draft.trim()}\n\n${text}`.trim());
 }

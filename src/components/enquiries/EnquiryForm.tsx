@@ -58,6 +58,8 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
+    // handleSubmit stops at any error left by the server, so validation has to clear those first.
+    await form.validate('change');
     await form.handleSubmit();
     if (!form.state.isFormValid) revealInvalidField();
   }

@@ -12,6 +12,12 @@ async function selectYesterday() {
   fireEvent.changeText(screen.getByTestId('date-picker'), addToCalendarDate(getTodayInIndia(), { days: -1 }));
 }
 
+function stubTeamSizeError() {
+  return mockApi.stubError('POST /enquiries', 400, 'validation_failed', {
+    fieldErrors: { teamSize: 'too large' },
+  });
+}
+
 describe('enquiry validation', () => {
   it('shows an inline error for a start date of yesterday', async () => {
     await renderEnquiryForm();
@@ -48,9 +54,7 @@ describe('enquiry validation', () => {
   });
 
   it('shows a field error from the server inline', async () => {
-    mockApi.stubError('POST /enquiries', 400, 'validation_failed', {
-      fieldErrors: { teamSize: 'too large' },
-    });
+    stubTeamSizeError();
     await renderEnquiryForm();
 
     await pressButton('Send enquiry');
@@ -58,10 +62,19 @@ describe('enquiry validation', () => {
     expect(await screen.findByText('Enter a team size that this space can seat')).toBeVisible();
   });
 
+  it('clears a field error from the server when the field changes', async () => {
+    stubTeamSizeError();
+    await renderEnquiryForm();
+    await pressButton('Send enquiry');
+    const fieldError = await screen.findByText('Enter a team size that this space can seat');
+
+    await pressButton('Increase Team size');
+
+    expect(fieldError).not.toBeOnTheScreen();
+  });
+
   it('submits again after a field error from the server', async () => {
-    const restoreRoute = mockApi.stubError('POST /enquiries', 400, 'validation_failed', {
-      fieldErrors: { teamSize: 'too large' },
-    });
+    const restoreRoute = stubTeamSizeError();
     await renderEnquiryForm();
     await pressButton('Send enquiry');
     await screen.findByText('Enter a team size that this space can seat');
