@@ -11,6 +11,8 @@ describe('cell values', () => {
     ['priceInr', '8\u00a0500', 8500],
     ['priceInr', '8.5K', 8500],
     ['priceInr', '1.1 lakhs', 110_000],
+    ['priceInr', 'Rs 8,500/- per month', 8500],
+    ['lat', '12,9719', 12.9719],
     ['capacityMax', '1,200', 1200],
     ['lat', '12.9719° N', 12.9719],
     ['type', 'Co-working', 'coworking'],
@@ -42,7 +44,7 @@ describe('cell values', () => {
     },
   );
 
-  it.each(['8.500', '85,00', '8500.50', '8000-9000', '$100', '-500', 'On request'])(
+  it.each(['8.500', '85,00', '8500.50', '8000-9000', '$100', '-500', '499/day', 'On request'])(
     'refuses the price %j',
     async (priceInr) => {
       await expect(importRows({ priceInr })).rejects.toThrow(

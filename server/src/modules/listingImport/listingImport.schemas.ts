@@ -33,14 +33,6 @@ const AMENITY_SEPARATOR_PATTERN = /[,;|•\r\n]/;
 // A URL can contain commas and semicolons, so these separate only before a space, another URL or the end.
 const URL_SEPARATOR_PATTERN = /[,;|]?(?:\s+|$)|[,;|](?=https?:)/i;
 
-/** Excel saves a long number as 9.19877E+11, which has lost digits. */
-const unroundedTextSchema = z
-  .string()
-  .refine(
-    (text) => !/^\d(?:[.,]\d+)?E\+\d+$/i.test(text),
-    'was rounded by the spreadsheet. Format the column as text and type the value again',
-  );
-
 const photoUrlSchema = createLineSchema(MAX_URL_LENGTH).pipe(
   z.url({ protocol: /^https$/, normalize: true, error: 'must be a web address that starts with https://' }),
 );
@@ -68,11 +60,10 @@ export function createCellSchemas(
   return {
     ...listingFieldsSchema.shape,
     ...optionFieldsSchema.shape,
-    operator: unroundedTextSchema
-      .pipe(identifierSchema)
+    operator: identifierSchema
       .transform((identifier) => operatorIdByIdentifier.get(identifier))
       .pipe(z.string("is not an operator's sign-in e-mail or phone. Add the operator in the back office")),
-    listingCode: unroundedTextSchema.pipe(listingCodeSchema),
+    listingCode: listingCodeSchema,
     city: z
       .string()
       .transform((text) => removeCityQualifiers(cities, text))

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 
-import type { ColumnName } from './columns.js';
+import type { Plan } from '../../db/schema.js';
+import { COLUMN_NAMES, type ColumnName } from './columns.js';
 import { quoteText } from './importError.js';
 import { type CellSchemas, type RowValues, splitCellText } from './listingImport.schemas.js';
 import { addCellProblem, type Sheet } from './sheet.js';
@@ -17,6 +18,23 @@ type CellReader = (row: ImportRow, cells: string[]) => void;
 
 const BLANK_CELL_PATTERN = /^(?:\p{Pd}*|n\/?a|null)$/iu;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL)!|#+)$/;
+// A spreadsheet saves only the digits that it shows: 919876543210 becomes 9.19877E+11.
+const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const PRICE_PERIOD_PATTERN_BY_PLAN: Record<Plan, RegExp> = {
+  day: /(?:\/|per)\s?day$/i,
+  monthly: /(?:(?:\/|per)\s?(?:month|mo)|p\.?m)\.?$/i,
+};
+
+function findSpreadsheetProblem(text: string): string | undefined {
+  if (FORMULA_ERROR_PATTERN.test(text)) return 'is a formula error. Type the value instead';
+  if (!ROUNDED_NUMBER_PATTERN.test(text)) return undefined;
+  return 'was rounded by the spreadsheet. Format the column as text and type the value again';
+}
+
+/** Reduces "₹8,500/month" to its amount, when the period is that of the row's plan. */
+function removePricePeriod(text: string, plan: Plan | undefined): string {
+  return plan ? text.replace(PRICE_PERIOD_PATTERN_BY_PLAN[plan], '') : text;
+}
 
 function createCellReader(
   sheet: Sheet,
@@ -31,16 +49,12 @@ function createCellReader(
     const text = cells[columnIndex] ?? '';
     if (BLANK_CELL_PATTERN.test(text)) return;
     row.texts[name] = text;
-    if (FORMULA_ERROR_PATTERN.test(text)) {
-      addCellProblem(
-        sheet,
-        row.rowNumber,
-        name,
-        `${quoteText(text)} is a formula error. Type the value instead`,
-      );
+    const spreadsheetProblem = findSpreadsheetProblem(text);
+    if (spreadsheetProblem) {
+      addCellProblem(sheet, row.rowNumber, name, `${quoteText(text)} ${spreadsheetProblem}`);
       return;
     }
-    const result = parseText(text);
+    const result = parseText(name === 'priceInr' ? removePricePeriod(text, row.values.plan) : text);
     if (result.success) {
       Object.assign(row.values, { [name]: result.data });
       return;
@@ -54,9 +68,11 @@ function createCellReader(
 }
 
 export function parseRows(sheet: Sheet, schemas: CellSchemas): ImportRow[] {
-  const cellReaders = [...sheet.columnIndexByName].map(([name, columnIndex]) =>
-    createCellReader(sheet, schemas, name, columnIndex),
-  );
+  // In this order, a row's plan is read before its price.
+  const cellReaders = COLUMN_NAMES.flatMap((name) => {
+    const columnIndex = sheet.columnIndexByName.get(name);
+    return columnIndex === undefined ? [] : createCellReader(sheet, schemas, name, columnIndex);
+  });
   return sheet.records.map(({ rowNumber, cells }) => {
     const row: ImportRow = { rowNumber, texts: {}, values: {} };
     for (const readCell of cellReaders) readCell(row, cells);
