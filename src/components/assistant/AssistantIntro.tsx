@@ -50,6 +50,6 @@ export function AssistantIntro({ canAsk, onAsk }: AssistantIntroProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.lg },
+  intro: { gap: spacing.lg, paddingTop: spacing.md },
   text: { gap: spacing.xs },
 });

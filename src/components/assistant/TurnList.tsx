@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
@@ -14,7 +14,7 @@ import { TurnView } from './TurnView';
 interface TurnListProps {
   /** Newest first. */
   earlierTurns: Schema<'AssistantTurn'>[];
-  /** The current entry. Each time its `key` changes, the list scrolls to its first line. */
+  /** The current entry. After its `key` changes, its first line stays at the top until the user drags. */
   children: ReactElement;
   canAsk: boolean;
   onAsk: SendRequest;
@@ -26,15 +26,20 @@ export function TurnList({ earlierTurns, children, canAsk, onAsk }: TurnListProp
   const listRef = useRef<FlatList<Schema<'AssistantTurn'>>>(null);
   const [listHeight, setListHeight] = useState(0);
   const [entryHeight, setEntryHeight] = useState(0);
+  const hasDraggedRef = useRef(false);
 
-  // Not on every change of listHeight, which would move the list when the keyboard opens.
-  const isMeasured = listHeight > 0;
-  const scrollToEntry = useEffectEvent(() => {
-    listRef.current?.scrollToOffset({ offset: Math.max(0, entryHeight - listHeight), animated: false });
-  });
   useEffect(() => {
-    if (isMeasured) scrollToEntry();
-  }, [children.key, entryHeight, isMeasured]);
+    hasDraggedRef.current = false;
+  }, [children.key]);
+
+  const entryOffset = Math.max(0, entryHeight - listHeight);
+  useEffect(() => {
+    if (!hasDraggedRef.current) listRef.current?.scrollToOffset({ offset: entryOffset, animated: false });
+  }, [children.key, entryOffset]);
+
+  function recordDrag(): void {
+    hasDraggedRef.current = true;
+  }
 
   return (
     <FlatList
@@ -61,6 +66,7 @@ export function TurnList({ earlierTurns, children, canAsk, onAsk }: TurnListProp
       windowSize={7}
       onEndReached={() => loadNextPage(turnsQuery)}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScrollBeginDrag={recordDrag}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}

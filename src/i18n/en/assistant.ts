@@ -19,7 +19,7 @@ export const assistant = {
     historyHint: 'Earlier searches are above',
     examplesTitle: 'Try asking',
     examples: {
-      cabin: 'A cabin for 4 with parking, under 30k a month',
+      cabin: 'A cabin for 4 with parking, under 40k a month',
       hotDesk: 'A hot desk for a day in {{city}}',
       team: 'Monthly space for 20 people with meeting rooms',
       address: 'A virtual office for GST registration, billed monthly',
