@@ -1,4 +1,4 @@
-// SQL expressions over one row of search_entries, which migration 0003 describes.
+// SQL expressions over one row of search_entries, which migration 0009 describes.
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Coordinates } from '../cities/coordinates.js';
@@ -36,36 +36,37 @@ function buildAreaCondition({ cityId, bounds }: SearchQuery): Condition {
   return sql`lat between ${south} and ${north} and lon between ${west} and ${east}`;
 }
 
-function buildAmenityCondition(amenities: Amenity[]): Condition {
-  const missingAmenityMask = sql`calculate_amenity_mask(${amenities}) & ~amenity_mask`;
-  // With "= 0" the planner expects almost no match, and sorts every row instead of reading an index in order.
-  return sql`${missingAmenityMask} < 1`;
+/** The index range that holds every match of `query`, also with any of its filters removed. */
+export function buildCandidateCondition(query: SearchQuery): Condition {
+  const { plan, teamSize = DEFAULT_TEAM_SIZE } = query;
+  return sql`${buildAreaCondition(query)} and plan = ${plan} and min_team_size <= ${teamSize}`;
 }
 
-export function buildSearchCondition(query: SearchQuery): Condition {
-  const { plan, teamSize = DEFAULT_TEAM_SIZE, budgetMinInr, budgetMaxInr } = query;
-  const { localities = [], types = [], amenities = [], minRating } = query;
-  const conditions = [
-    buildAreaCondition(query),
-    sql`plan = ${plan} and min_team_size <= ${teamSize} and max_team_size >= ${teamSize}`,
-  ];
-  if (localities.length > 0) {
-    conditions.push(sql`lowercase_locality in (${sql.join(localities.map((name) => sql`lower(${name})`))})`);
-  }
-  if (types.length > 0) conditions.push(sql`type = any(${types})`);
-  if (amenities.length > 0) conditions.push(buildAmenityCondition(amenities));
-  if (minRating) conditions.push(sql`rating_sort_key <= ${-minRating}`);
-  if (budgetMaxInr !== undefined) conditions.push(sql`${buildMatchedTotal(query)} <= ${budgetMaxInr}`);
-  else if (budgetMinInr) conditions.push(sql`${buildMatchedTotal(query)} is not null`);
-  return sql`${sql.join(conditions, sql` and `)}`;
+/** A parameter switches each unused filter off, so that all combinations share one prepared statement. */
+export function buildFilterCondition(query: SearchQuery): Condition {
+  const { teamSize = DEFAULT_TEAM_SIZE, budgetMinInr, budgetMaxInr } = query;
+  const { localities = [], types = [], amenities = [], minRating = 0 } = query;
+  const hasNoBudget = !budgetMinInr && budgetMaxInr === undefined;
+  // A subquery is evaluated once, where a function of a parameter would run for every row.
+  return sql`
+    max_team_size >= ${teamSize}
+    and rating_sort_key <= ${-minRating}
+    and (select calculate_amenity_mask(${amenities})) & ~amenity_mask = 0
+    and (${types.length === 0} or type = any(${types}))
+    and (${localities.length === 0} or lowercase_locality = any(array(select lower(unnest(${localities}::text[])))))
+    and (${hasNoBudget} or ${buildMatchedTotal(query)} <= ${budgetMaxInr ?? Number.MAX_SAFE_INTEGER})
+  `;
 }
 
-/** The dot product of two unit vectors falls as the great-circle distance between them rises. */
+/** The negated cosine of the central angle, which rises with the great-circle distance. */
 function buildDistanceSortKey(origin: Coordinates): RawBuilder<number> {
   // Unrounded, a coordinate such as 1e-320 makes PostgreSQL raise an underflow error.
-  const lat = origin.lat.toFixed(COORDINATE_DECIMAL_COUNT);
-  const lon = origin.lon.toFixed(COORDINATE_DECIMAL_COUNT);
-  return sql`-(cosd(${lat}) * cosd(${lon}) * unit_x + cosd(${lat}) * sind(${lon}) * unit_y + sind(${lat}) * unit_z)`;
+  const originLat = origin.lat.toFixed(COORDINATE_DECIMAL_COUNT);
+  const originLon = origin.lon.toFixed(COORDINATE_DECIMAL_COUNT);
+  return sql`-(
+    (select sind(${originLat})) * sin(radians(lat))
+    + (select cosd(${originLat})) * cos(radians(lat)) * cos(radians(lon - ${originLon}))
+  )`;
 }
 
 /** Every sort ascends on one double precision value, and then on the space's id. */

@@ -34,7 +34,7 @@ async function listRelaxations(database: Database, query: SearchQuery): Promise<
   if (filters.length === 0) return [];
 
   const relaxedQueries = filters.map((filter) => removeFilter(query, filter));
-  const counts = await countMatches(database, relaxedQueries);
+  const counts = await countMatches(database, query, relaxedQueries);
   return filters
     .map((filter, index) => ({ filter, spaceCount: counts[index] ?? 0 }))
     .filter(({ spaceCount }) => spaceCount > 0)
@@ -43,7 +43,7 @@ async function listRelaxations(database: Database, query: SearchQuery): Promise<
 
 async function getEmptyPage(database: Database, query: SearchQuery): Promise<SearchPage> {
   // A later page is empty when its spaces stopped matching, although earlier ones may still match.
-  const [totalCount = 0] = query.cursor ? await countMatches(database, [query]) : [];
+  const [totalCount = 0] = query.cursor ? await countMatches(database, query, [query]) : [];
   const relaxations = totalCount === 0 ? await listRelaxations(database, query) : [];
   return { items: [], nextCursor: null, totalCount, relaxations };
 }
