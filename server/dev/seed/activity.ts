@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import type { Database } from '../../src/db/database.js';
 import { expireDueEnquiries } from '../../src/modules/enquiries/enquiry.jobs.js';
 import { closeEnquiry } from '../../src/modules/enquiries/enquiry.service.js';
 import { createEnquiry } from '../../src/modules/enquiries/enquiryCreation.service.js';
@@ -26,7 +27,7 @@ function buildDependencies({ database, now }: SeedContext, hoursAgo: number): En
   return {
     database,
     clock: { getNow: () => subHours(now, hoursAgo) },
-    realtime: { emitToUser: noop, disconnectSession: noop, disconnectUser: noop },
+    realtime: { emitToUsers: noop, disconnectSession: noop, disconnectUser: noop },
   };
 }
 
@@ -77,7 +78,7 @@ async function insertSavedSpaces({ database, now }: SeedContext, userId: string)
   `.execute(database);
 }
 
-async function discardQueuedNotifications({ database }: SeedContext): Promise<void> {
+export async function discardQueuedJobs(database: Database): Promise<void> {
   await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
     database,
   );
@@ -96,5 +97,5 @@ export async function seedActivity(context: SeedContext): Promise<void> {
     await insertSampleEnquiry(context, seeker, sample);
   }
   await expireDueEnquiries(buildDependencies(context, 0));
-  await discardQueuedNotifications(context);
+  await discardQueuedJobs(context.database);
 }

@@ -4,8 +4,8 @@ import type { RealtimeEvents } from './realtime.schemas.js';
 
 /** Reaches a user's open apps on every instance. Call it after the transaction commits. */
 export interface Realtime {
-  emitToUser<Name extends keyof RealtimeEvents>(
-    userId: string,
+  emitToUsers<Name extends keyof RealtimeEvents>(
+    userIds: string[],
     name: Name,
     event: RealtimeEvents[Name],
   ): void;
@@ -23,7 +23,10 @@ export function getSessionRoom(sessionId: string): string {
 
 export function createRealtime(socketServer: Server): Realtime {
   return {
-    emitToUser: (userId, name, event) => socketServer.to(getUserRoom(userId)).emit(name, event),
+    emitToUsers(userIds, name, event): void {
+      // Socket.IO treats an empty list of rooms as every socket.
+      if (userIds.length > 0) socketServer.to(userIds.map(getUserRoom)).emit(name, event);
+    },
     disconnectSession: (sessionId) => socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true),
     disconnectUser: (userId) => socketServer.in(getUserRoom(userId)).disconnectSockets(true),
   };

@@ -44,3 +44,14 @@ it('disconnects a socket on another instance on sign-out', async () => {
 
   await expect.poll(() => socket.connected).toBe(false);
 });
+
+it('sends an event without recipients to no socket', async () => {
+  const user = await createTestUser();
+  const { socket, events } = await connectSocket(user);
+
+  dependencies.realtime.emitToUsers([], 'push:pending', {});
+  dependencies.realtime.disconnectUser(user.id);
+  await expect.poll(() => socket.connected).toBe(false);
+
+  expect(events).toEqual([]);
+});

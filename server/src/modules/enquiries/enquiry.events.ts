@@ -4,8 +4,7 @@ import type { EnquiryParticipants } from './participants.js';
 /** Tells both sides' open apps to refetch. Call it after the transaction commits. */
 export function emitEnquiryChanges(realtime: Realtime, enquiries: EnquiryParticipants[]): void {
   for (const { id, seekerId, operatorId } of enquiries) {
-    for (const userId of [seekerId, operatorId]) {
-      if (userId) realtime.emitToUser(userId, 'enquiry:changed', { enquiryId: id });
-    }
+    const userIds = [seekerId, operatorId].filter((userId) => userId !== null);
+    realtime.emitToUsers(userIds, 'enquiry:changed', { enquiryId: id });
   }
 }

@@ -15,7 +15,7 @@ export function createStoredPushGateway({
   return {
     async sendPush(userId, notification): Promise<void> {
       await insertPushes(database, userId, notification, addHours(clock.getNow(), PUSH_LIFETIME_HOURS));
-      realtime.emitToUser(userId, 'push:pending', {});
+      realtime.emitToUsers([userId], 'push:pending', {});
     },
   };
 }
