@@ -73,7 +73,7 @@ export function getListingCode(spaceIndex: number): string {
   return `SAMPLE-${spaceIndex + 1}`;
 }
 
-function getCyclicItem<Item>(items: Item[], index: number): Item {
+export function getCyclicItem<Item>(items: Item[], index: number): Item {
   const item = items[index % items.length];
   if (item === undefined) throw new Error(`items has no entry for index ${index}`);
   return item;

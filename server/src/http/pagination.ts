@@ -17,6 +17,10 @@ export function createPageSchema<ItemSchema extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 function decodeCursor(cursor: string): unknown {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url').toString());
@@ -38,5 +42,5 @@ export function buildPage<Row>(rows: Row[], limit: number, getSortKey: (row: Row
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
 }
