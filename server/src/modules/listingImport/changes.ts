@@ -8,7 +8,7 @@ import { type ColumnName, KEY_COLUMN_NAMES } from './columns.js';
 import type { RowValues } from './listingImport.schemas.js';
 import { buildKey, groupRows, hasValues, mergeRows, reportBlankCells, type RowGroup } from './rowGroups.js';
 import type { ImportRow } from './rows.js';
-import { addCellProblem, type Sheet } from './sheet.js';
+import type { Sheet } from './sheet.js';
 
 export type ListingRecord = Omit<RowValues, keyof OptionFields> & { id: string };
 export type OptionRecord = OptionFields & { id: string; spaceId: string };
