@@ -8,7 +8,9 @@ import { ASSETS_PATH } from '../paths.js';
 
 const STYLESHEETS = [
   ...['400', '500', '600', '700'].map((weight) => `poppins/${weight}`),
-  ...['base', 'layout', 'controls', 'feedback', 'lists', 'listing'].map((name) => `styles/${name}`),
+  ...['base', 'layout', 'controls', 'feedback', 'filters', 'lists', 'listing'].map(
+    (name) => `styles/${name}`,
+  ),
 ];
 const COLOR_VARIABLES = mapKeys(brandColors, (_color, name) => `--${kebabCase(name)}`);
 const FAVICON_SVG = renderToString(
