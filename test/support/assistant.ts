@@ -8,7 +8,7 @@ import { fillField, pressButton } from './interactions';
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderApp';
 
-export const COMPOSER_LABEL = 'Type, or hold the mic to talk';
+export const COMPOSER_LABEL = 'Type, or hold the mic';
 
 export async function renderAssistant(microphonePermission: PermissionState = 'granted') {
   const services = createFakeServices();

@@ -32,7 +32,7 @@ export const assistant = {
   compareTruncated: 'Comparing the top {{spaceCount}} matches',
   seeInResults: 'See in results',
   composer: {
-    placeholder: 'Type, or hold the mic to talk',
+    placeholder: 'Type, or hold the mic',
     textOnlyPlaceholder: 'Type what you need',
     offline: 'The assistant needs an internet connection.',
     limitReached: 'You’ve used today’s questions. You get more at midnight, India time.',
