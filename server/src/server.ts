@@ -73,7 +73,7 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
 /** Starts one whole instance: the API and the job worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const apiServer = await startApiServer(options);
-  const worker = await startWorker(apiServer.pool, apiServer.dependencies);
+  const worker = startWorker(apiServer.pool, apiServer.dependencies);
   return {
     ...apiServer,
     async stop(): Promise<void> {

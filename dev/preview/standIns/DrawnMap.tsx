@@ -134,6 +134,7 @@ function StreetPattern({ left, top }: PixelOffset): ReactElement {
 const styles = {
   surface: {
     position: 'absolute',
+    inset: 0,
     width: '100%',
     height: '100%',
     overflow: 'clip',
