@@ -44,7 +44,11 @@ function createPlugins(environment: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
     ],
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // An app built with the iOS 27 SDK terminates at launch unless it adopts the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
     ],
     [
       'expo-location',

@@ -37,6 +37,15 @@ describe('app config', () => {
     });
   });
 
+  it('adopts the scene life cycle on iOS', () => {
+    const config = createConfig({});
+
+    expect(config.plugins).toContainEqual([
+      'expo-build-properties',
+      expect.objectContaining({ ios: { enableSceneSupport: true } }),
+    ]);
+  });
+
   it('reports which platforms have a maps key', () => {
     const config = createConfig({ GOOGLE_MAPS_ANDROID_API_KEY: 'android-key', GOOGLE_MAPS_IOS_API_KEY: '' });
 
