@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { convertDecibelsToLevel } from '../audioLevel';
 import type { AudioClip, AudioRecorderService, RecordingOptions, RecordingSession } from '../audioRecorder';
-import type { PermissionState } from '../permission';
 import { createAudioClip } from './audioClip';
+import { createMicrophonePermission } from './microphonePermission';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -19,16 +19,6 @@ const RECORDER_OPTIONS: Audio.RecordingOptions = {
   bitRate: 64_000,
   isMeteringEnabled: true,
 };
-
-async function getPermission(): Promise<PermissionState> {
-  const { status } = await Audio.getRecordingPermissionsAsync();
-  return status;
-}
-
-async function requestPermission(): Promise<PermissionState> {
-  const { status } = await Audio.requestRecordingPermissionsAsync();
-  return status;
-}
 
 /** Deactivating the audio session lets another app's interrupted playback resume. */
 async function releaseRecorder(recorder: Audio.AudioRecorder): Promise<void> {
@@ -101,4 +91,4 @@ async function startRecording({
   return { stop, cancel };
 }
 
-export const audioRecorder: AudioRecorderService = { getPermission, requestPermission, startRecording };
+export const audioRecorder: AudioRecorderService = { ...createMicrophonePermission(), startRecording };
