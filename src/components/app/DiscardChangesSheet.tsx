@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
@@ -18,7 +17,6 @@ export function DiscardChangesSheet({ hasChanges, ...labels }: DiscardChangesShe
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    Keyboard.dismiss();
     // A completed submit replaces the form, and a change of account resets the navigator.
     if (action.type === 'REPLACE' || action.type === 'RESET') navigation.dispatch(action);
     else setBlockedAction(action);

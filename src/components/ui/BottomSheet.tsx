@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,19 @@ interface BottomSheetProps extends SheetPanelProps {
 
 export function BottomSheet({ children, footer, ...panelProps }: BottomSheetProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
   const { isVisible, title, onClose } = panelProps;
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  // A Modal would cover a screen that opens meanwhile, for a 401 response, a link or a notification.
+  // It does not reopen afterwards, because iOS cannot present a Modal while Sign in is closing.
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    return navigation.addListener('blur', () => onClose());
+  }, [isVisible, navigation, onClose]);
 
   return (
     <Modal

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -14,6 +14,8 @@ interface OptionSheetProps<Value> {
   onSelect: (value: Value) => void;
   /** Also called after `onSelect`. */
   onClose: () => void;
+  /** Content above the options. */
+  children?: ReactNode;
 }
 
 export function OptionSheet<Value extends string | number | null | undefined>({
@@ -23,6 +25,7 @@ export function OptionSheet<Value extends string | number | null | undefined>({
   value,
   onSelect,
   onClose,
+  children,
 }: OptionSheetProps<Value>): ReactElement {
   function selectValue(nextValue: Value): void {
     onSelect(nextValue);
@@ -31,6 +34,7 @@ export function OptionSheet<Value extends string | number | null | undefined>({
 
   return (
     <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
+      {children}
       <View role="radiogroup" aria-label={title} style={styles.options}>
         {options.map((option) => (
           <RadioRow

@@ -1,8 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Keyboard, Text } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { navigationRef } from '@/navigation/navigationRef';
+
+import { buildUser } from '../../../dev/mock-api/records/auth';
+import { renderScreen } from '../../support/renderApp';
 
 function renderSheet({ isVisible = true } = {}) {
   const onClose = jest.fn();
@@ -10,6 +15,7 @@ function renderSheet({ isVisible = true } = {}) {
     <BottomSheet isVisible={isVisible} title="Sort by" onClose={onClose}>
       <Text>Content</Text>
     </BottomSheet>,
+    { wrapper: NavigationContainer },
   );
   return { onClose };
 }
@@ -46,6 +52,24 @@ describe('BottomSheet', () => {
     await dragSheet(dragEvent);
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses the keyboard when it opens', () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    renderSheet();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes when another screen opens', async () => {
+    await renderScreen('Profile', { user: buildUser() });
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+    const backdrop = screen.getByTestId('sheet-backdrop');
+
+    await act(async () => navigationRef.navigate('SignIn'));
+
+    expect(backdrop).not.toBeOnTheScreen();
   });
 
   it('stays open after a drag below both thresholds', async () => {

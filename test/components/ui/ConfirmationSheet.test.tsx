@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -13,6 +14,7 @@ function renderSheet(error?: string) {
       error={error}
       {...handlers}
     />,
+    { wrapper: NavigationContainer },
   );
   return handlers;
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -9,7 +10,9 @@ const SORT_OPTIONS = [
 
 function renderSheet() {
   const handlers = { onSelect: jest.fn(), onClose: jest.fn() };
-  render(<OptionSheet isVisible title="Sort by" options={SORT_OPTIONS} value="relevance" {...handlers} />);
+  render(<OptionSheet isVisible title="Sort by" options={SORT_OPTIONS} value="relevance" {...handlers} />, {
+    wrapper: NavigationContainer,
+  });
   return handlers;
 }
 

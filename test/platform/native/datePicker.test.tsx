@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import '@/i18n';
@@ -89,7 +90,7 @@ describe('AndroidDatePicker', () => {
 
 describe('IosDatePicker', () => {
   it('confirms the selected date', () => {
-    render(<IosDatePicker {...props} />);
+    render(<IosDatePicker {...props} />, { wrapper: NavigationContainer });
     selectCalendarDate(new Date(2027, 2, 15));
 
     pressButton('Done');
@@ -98,7 +99,7 @@ describe('IosDatePicker', () => {
   });
 
   it('confirms the minimum date when the value precedes it', () => {
-    render(<IosDatePicker {...props} value="2027-01-01" />);
+    render(<IosDatePicker {...props} value="2027-01-01" />, { wrapper: NavigationContainer });
 
     pressButton('Done');
 
@@ -106,7 +107,7 @@ describe('IosDatePicker', () => {
   });
 
   it('discards the selection when the sheet is closed', () => {
-    render(<IosDatePicker {...props} />);
+    render(<IosDatePicker {...props} />, { wrapper: NavigationContainer });
     selectCalendarDate(new Date(2027, 2, 15));
 
     pressButton('Dismiss');
