@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { resolvePhotoUrl } from '@/api/client';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { colors, durationsMs } from '@/theme';
 
 import { Icon } from './Icon';
@@ -17,8 +18,11 @@ interface PhotoProps {
 }
 
 export function Photo({ path, accessibilityLabel, contentFit = 'cover', style }: PhotoProps): ReactElement {
-  // Holds a path rather than a flag, so that a recycled list cell does not inherit the failure.
-  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const isOffline = useIsOffline();
+  const [failedRequestKey, setFailedRequestKey] = useState<string | null>(null);
+
+  // A failure ends when a recycled list cell gets another path, or when the connection returns.
+  const requestKey = `${isOffline}:${path}`;
   const isDecorative = accessibilityLabel === undefined;
 
   return (
@@ -29,7 +33,7 @@ export function Photo({ path, accessibilityLabel, contentFit = 'cover', style }:
       aria-label={accessibilityLabel}
       style={[styles.frame, style]}
     >
-      {path && path !== failedPath ? (
+      {path && requestKey !== failedRequestKey ? (
         <Image
           testID="photo-image"
           source={resolvePhotoUrl(path)}
@@ -38,7 +42,7 @@ export function Photo({ path, accessibilityLabel, contentFit = 'cover', style }:
           cachePolicy="memory-disk"
           contentFit={contentFit}
           transition={durationsMs.transition}
-          onError={() => setFailedPath(path)}
+          onError={() => setFailedRequestKey(requestKey)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,5 +1,4 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
 
 import type { NetworkService } from '../network';
 import type { Unsubscribe } from '../subscription';
@@ -14,16 +13,8 @@ async function getIsOnline(): Promise<boolean> {
 }
 
 function subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
-  const networkSubscription = addNetworkStateListener((state) => listener(isOnlineState(state)));
-  // A suspended app can miss a change, so the state is read again in the foreground.
-  const appStateSubscription = AppState.addEventListener('change', async (appState) => {
-    if (appState === 'active') listener(await getIsOnline());
-  });
-
-  return () => {
-    networkSubscription.remove();
-    appStateSubscription.remove();
-  };
+  const subscription = addNetworkStateListener((state) => listener(isOnlineState(state)));
+  return () => subscription.remove();
 }
 
 export const network: NetworkService = { getIsOnline, subscribe };

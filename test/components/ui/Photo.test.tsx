@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { apiClient } from '@/api/client';
 import { Photo } from '@/components/ui/Photo';
@@ -32,6 +33,16 @@ describe('Photo', () => {
     failImageLoad();
 
     expect(screen.getByTestId('photo-placeholder')).toBeOnTheScreen();
+  });
+
+  it('retries a failed load when the connection returns', () => {
+    onlineManager.setOnline(false);
+    render(<Photo path="/photos/a.webp" accessibilityLabel="Lounge" />);
+    failImageLoad();
+
+    act(() => onlineManager.setOnline(true));
+
+    expect(screen.getByTestId('photo-image')).toBeOnTheScreen();
   });
 
   it('loads a new path after the previous one failed', () => {
