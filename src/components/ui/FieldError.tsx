@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -11,8 +12,9 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
-  if (!message) return null;
+  useErrorAnnouncement(message);
 
+  if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <View style={styles.icon}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { radii, spacing, tones, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,8 @@ export function Notice({
   const { text, fill } = tones[tone];
   const isError = tone === 'danger';
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-circle-outline';
+
+  useErrorAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.notice, styles[variant], { backgroundColor: fill }, style]}>
