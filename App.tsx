@@ -10,9 +10,16 @@ import type { AppEnvironment } from '@/api/initializeApi';
 import { AppContent } from '@/components/app/AppContent';
 import { i18n } from '@/i18n';
 import { PlatformServicesContext } from '@/platform';
+import { clearQueryCache } from '@/query/persistence';
 import { CrashScreen } from '@/screens/app/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
+
+function handleCrash(): void {
+  SplashScreen.hide();
+  // A cached response that a screen cannot render would otherwise crash every retry and every launch.
+  void clearQueryCache();
+}
 
 export function App({ services, apiUrl }: AppEnvironment): ReactElement {
   return (
@@ -21,7 +28,7 @@ export function App({ services, apiUrl }: AppEnvironment): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <PlatformServicesContext value={services}>
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
                 <AppContent services={services} apiUrl={apiUrl} />
               </ErrorBoundary>
             </PlatformServicesContext>
