@@ -4,7 +4,7 @@ import type { Schema } from './types';
 
 type ErrorBody = Schema<'ErrorResponse'>['error'];
 
-export type ApiErrorCode = ErrorBody['code'] | 'offline' | 'timeout' | 'unreachable';
+type ApiErrorCode = ErrorBody['code'] | 'offline' | 'timeout' | 'unreachable';
 
 interface ApiErrorDetails extends Omit<ErrorBody, 'code'> {
   code: ApiErrorCode;

@@ -5,18 +5,17 @@ import { spacing } from '@/theme';
 
 interface ChipRowProps {
   children: ReactNode;
-  horizontalInset?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ChipRow({ children, horizontalInset = spacing.screen, style }: ChipRowProps): ReactElement {
+export function ChipRow({ children, style }: ChipRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.row, style]}
-      contentContainerStyle={[styles.content, { paddingHorizontal: horizontalInset }]}
+      contentContainerStyle={styles.content}
     >
       {children}
     </ScrollView>
@@ -26,5 +25,10 @@ export function ChipRow({ children, horizontalInset = spacing.screen, style }: C
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   // A ScrollView clips hitSlop, so the vertical padding equals the chips' hitSlop.
-  content: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  content: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xs,
+  },
 });

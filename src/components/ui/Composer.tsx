@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/theme';
 import { triggerLightHaptic } from '@/utils/haptics';
@@ -26,7 +26,6 @@ interface ComposerProps {
   inputReplacement?: ReactNode;
   inputBackground?: 'background' | 'surface';
   ref?: BaseTextInputProps['ref'];
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Composer({
@@ -40,7 +39,6 @@ export function Composer({
   inputReplacement,
   inputBackground = 'background',
   ref,
-  style,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
 
@@ -54,7 +52,7 @@ export function Composer({
   }
 
   return (
-    <View style={style}>
+    <View>
       <View style={styles.row}>
         <View style={styles.inputSlot}>
           {inputReplacement || (

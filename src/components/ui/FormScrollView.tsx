@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme';
@@ -17,7 +17,6 @@ interface FormScrollViewProps {
   footerVariant?: BottomBarProps['variant'];
   /** Distance kept visible beneath the caret while the keyboard is open. */
   caretClearance?: number;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function FormScrollView({
@@ -25,7 +24,6 @@ export function FormScrollView({
   footer,
   footerVariant,
   caretClearance = DEFAULT_CARET_CLEARANCE,
-  contentStyle,
 }: FormScrollViewProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -36,7 +34,7 @@ export function FormScrollView({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={[styles.content, contentStyle]}
+        contentContainerStyle={styles.content}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -4,16 +4,17 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, radii, spacing } from '@/theme';
 
+const MARK_SIZE = 40;
+
 interface LogoProps {
-  size?: number;
   /** Adds the green tile that the white mark needs on a light background. */
   hasTile?: boolean;
 }
 
-export function Logo({ size = 40, hasTile = false }: LogoProps): ReactElement {
+export function Logo({ hasTile = false }: LogoProps): ReactElement {
   return (
     <View aria-hidden style={hasTile && styles.tile}>
-      <Svg width={size} height={size} viewBox="0 0 48 48" fill="none">
+      <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox="0 0 48 48" fill="none">
         <Path
           d="M9 43V23c0-9 9-12 15-19 6 7 15 10 15 19v20"
           stroke={colors.textOnPrimary}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -14,14 +14,13 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   /** Also the accessible name. */
   placeholder: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ value, onChangeText, placeholder, style }: SearchFieldProps): ReactElement {
+export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Card variant="outlined" style={[styles.frame, style]}>
+    <Card variant="outlined" style={styles.frame}>
       <Icon name="search-outline" color="textSecondary" />
       <BaseTextInput
         aria-label={placeholder}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
 
@@ -33,7 +33,6 @@ interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   variant?: keyof typeof PALETTES;
   isFullWidth?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value>({
@@ -43,7 +42,6 @@ export function SegmentedControl<Value>({
   accessibilityLabel,
   variant = 'light',
   isFullWidth = false,
-  style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
 
@@ -58,7 +56,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.track, { backgroundColor: colors[palette.track] }, style]}
+      style={[styles.track, { backgroundColor: colors[palette.track] }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

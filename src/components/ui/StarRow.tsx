@@ -8,7 +8,6 @@ const STAR_POSITIONS = [1, 2, 3, 4, 5];
 
 interface StarRowProps {
   rating: number;
-  size?: number;
 }
 
 function getStarIcon(rating: number, position: number): IconName {
@@ -17,13 +16,13 @@ function getStarIcon(rating: number, position: number): IconName {
   return nearestHalf > position - 1 ? 'star-half' : 'star-outline';
 }
 
-export function StarRow({ rating, size = 14 }: StarRowProps): ReactElement {
+export function StarRow({ rating }: StarRowProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View accessible role="img" aria-label={t('common.rating', { rating })} style={styles.row}>
       {STAR_POSITIONS.map((position) => (
-        <Icon key={position} name={getStarIcon(rating, position)} size={size} color="accent" />
+        <Icon key={position} name={getStarIcon(rating, position)} size={14} color="accent" />
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { fontFamilies, sizes, spacing } from '@/theme';
 
 import { BaseTextInput } from './BaseTextInput';
@@ -39,7 +40,7 @@ export function Stepper({
   error,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [draftText, setDraftText] = useState<string | null>(null);
 
   // The draft is ignored once `value` changes from outside, as when a form resets.

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
@@ -12,7 +12,6 @@ export interface TextFieldProps extends Omit<BaseTextInputProps, 'style'> {
   error?: string;
   /** Shows a counter. Unlike `maxLength` it never truncates pasted text; the form validates the length. */
   characterLimit?: number;
-  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,7 +19,6 @@ export function TextField({
   label,
   error,
   characterLimit,
-  trailing,
   style,
   ref,
   onFocus,
@@ -38,13 +36,7 @@ export function TextField({
   return (
     <View style={style}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
-        <FieldFrame
-          label={label}
-          counter={counter}
-          trailing={trailing}
-          isFocused={isFocused}
-          isInvalid={Boolean(error)}
-        >
+        <FieldFrame label={label} counter={counter} isFocused={isFocused} isInvalid={Boolean(error)}>
           <BaseTextInput
             ref={inputRef}
             aria-label={label}
