@@ -12,6 +12,7 @@ import {
   selectStartDate,
 } from './support/enquiries';
 import { expect, test } from './support/fixtures';
+import { blockSockets } from './support/offline';
 import { signInOnScreen } from './support/signIn';
 import { generateEmail } from './support/TestApi';
 
@@ -71,6 +72,7 @@ test('a token that expires in the form returns to the filled form after Sign in'
   isolatedApi: api,
 }) => {
   const email = generateEmail();
+  await blockSockets(page);
   await openEnquiryForm(page, api, await api.signIn(email));
   await fillEnquiryForm(page, 'Is there parking?');
   await api.setClock(addDays(new Date(), 91));

@@ -38,3 +38,16 @@ export function cacheMessage(message: Schema<'EnquiryMessage'>): void {
     };
   });
 }
+
+/** Adds a message from the socket to its loaded thread, ahead of the refetch. */
+export function cacheLiveMessage(message: Schema<'EnquiryMessage'>): void {
+  const enquiry = queryClient.getQueryData<Schema<'Enquiry'>>(enquiryKeys.detail(message.enquiryId));
+  const cachedPages = queryClient.getQueryData<MessagePages>(enquiryKeys.messages(message.enquiryId));
+  if (!enquiry || !cachedPages) return;
+
+  // The socket omits the idempotency key, so an own message would appear beside its pending copy.
+  const isOwn = message.senderRole === enquiry.viewerRole;
+  // After a gap, the read cursor would pass entries that were never displayed.
+  const isNext = mergePages(cachedPages).at(-1)?.sequence === message.sequence - 1;
+  if (isNext && !isOwn) cacheMessage(message);
+}

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 import { connectRealtime } from '@/api/realtime';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
+import { cacheLiveMessage } from '@/hooks/useMessages';
+import { refreshCurrentUser } from '@/hooks/useProfile';
 import { usePlatformServices } from '@/platform';
 import { useSessionStore } from '@/store/session.store';
 
@@ -24,8 +26,15 @@ export function RealtimeListener(): null {
 
     const { socket, disconnect } = connectRealtime(token);
     socket.on('connect', fetchMissedChanges);
-    socket.on('enquiry:changed', ({ enquiryId }) => invalidateEnquiries(enquiryId));
+    socket.on('enquiry:changed', ({ enquiryId, message }) => {
+      if (message) cacheLiveMessage(message);
+      void invalidateEnquiries(enquiryId);
+    });
     socket.on('push:pending', () => collectPushes(notifications));
+    // The server disconnects a revoked session. The 401 response to this request then opens Sign in.
+    socket.on('disconnect', (reason) => {
+      if (reason === 'io server disconnect') void refreshCurrentUser();
+    });
     const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
       if (isFocused) fetchMissedChanges();
     });

@@ -65,6 +65,28 @@ describe.each([
   });
 });
 
+describe('the message in enquiry:changed', () => {
+  async function receiveMessageEvent() {
+    const { enquiry, seeker, operator } = await createEnquiryFixture();
+    const { events } = await connectSocket(seeker);
+    await postMessage(operator, enquiry.id, 'Two slots.').set('Idempotency-Key', 'key').expect(201);
+    await expect.poll(() => events).not.toEqual([]);
+    return events[0].payload;
+  }
+
+  it('is the new thread entry', async () => {
+    const { message } = await receiveMessageEvent();
+
+    expect(message).toMatchObject({ sequence: 2, senderRole: 'operator', body: 'Two slots.' });
+  });
+
+  it("omits the sender's idempotency key", async () => {
+    const { message } = await receiveMessageEvent();
+
+    expect(message.idempotencyKey).toBeNull();
+  });
+});
+
 describe('enquiry:changed', () => {
   it.each([
     ['operator', 1],

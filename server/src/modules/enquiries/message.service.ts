@@ -119,7 +119,7 @@ export async function sendMessage(
     if (retriedMessage) return { message: retriedMessage, changedEnquiries: [] };
     return recordMessage(transaction, context, body, idempotencyKey);
   });
-  emitEnquiryChanges(realtime, changedEnquiries);
+  emitEnquiryChanges(realtime, changedEnquiries, message);
   return message;
 }
 
