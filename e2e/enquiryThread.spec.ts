@@ -93,6 +93,18 @@ test('messages missed while offline appear once, in order', async ({ page, conte
   await expect(page.getByTestId('thread-message')).toHaveText([/^Two slots/, /^Yes/, /^Is there parking/]);
 });
 
+test('a thread with many unread messages opens at the unread divider', async ({ page, isolatedApi: api }) => {
+  const seeker = await api.signIn();
+  const operator = await api.signInAsSeeded('operator');
+  const enquiry = await createEnquiry(api, seeker);
+  for (let index = 1; index <= 25; index += 1)
+    await postMessage(api, operator, enquiry.id, `Answer ${index}`);
+
+  await openThread(page, api, seeker, enquiry.id);
+
+  await expect(getVisibleText(page, '25 new messages')).toBeInViewport();
+});
+
 test('an older page loads without moving the messages on screen', async ({ page, isolatedApi: api }) => {
   const seeker = await api.signIn();
   const operator = await api.signInAsSeeded('operator');

@@ -1,24 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { markThreadRead } from '@/api/enquiry.api';
 import { hasErrorCode } from '@/api/errors';
 import type { Schema } from '@/api/types';
 
 import { invalidateEnquiries } from './enquiryKeys';
+import { useIsAppActive } from './useAppFocus';
 import { useIsOffline } from './useIsOffline';
 
 const MAX_RETRY_COUNT = 3;
 
-function subscribeToAppFocus(onChange: () => void): () => void {
-  return focusManager.subscribe(onChange);
-}
-
 /** Moves the read cursor to `displayedSequence` while the thread is on screen in an active app. */
 export function useMarkThreadRead({ id, readSequence }: Schema<'Enquiry'>, displayedSequence: number): void {
   const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
 
   const { mutate } = useMutation({

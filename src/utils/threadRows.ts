@@ -45,19 +45,21 @@ export function isConfirmed({ idempotencyKey }: PendingMessage, messages: Messag
   return messages.some((message) => message.idempotencyKey === idempotencyKey);
 }
 
+/** Returns none until the page that holds the first of them has loaded. */
+function listUnreadMessages({ enquiry, messages, unreadRange }: ThreadContent): Message[] {
+  const { after, through } = unreadRange;
+  const entries = messages.filter(({ sequence }) => sequence > after && sequence <= through);
+  if (entries[0]?.sequence !== after + 1) return [];
+  return entries.filter((entry) => hasText(entry) && entry.senderRole !== enquiry.viewerRole);
+}
+
 /** Returns the rows of a thread, oldest first. */
-export function buildThreadRows({
-  enquiry,
-  messages,
-  pendingMessages,
-  unreadRange,
-}: ThreadContent): ThreadRow[] {
+export function buildThreadRows(content: ThreadContent): ThreadRow[] {
+  const { enquiry, messages, pendingMessages } = content;
   const { viewerRole, counterpartReadSequence } = enquiry;
+  const unreadMessages = listUnreadMessages(content);
+  const isOnlyEnquiryUnread = unreadMessages.at(-1)?.sequence === 1;
   const textMessages = messages.filter(hasText);
-  const unreadMessages = textMessages.filter(
-    ({ senderRole, sequence }) =>
-      senderRole !== viewerRole && sequence > unreadRange.after && sequence <= unreadRange.through,
-  );
   const lastSeenMessage = textMessages.findLast(
     ({ senderRole, sequence }) => senderRole === viewerRole && sequence <= counterpartReadSequence,
   );
@@ -69,7 +71,7 @@ export function buildThreadRows({
     if (date !== previousDate) rows.push({ type: 'day', key: `day:${message.id}`, date });
     previousDate = date;
 
-    if (message === unreadMessages[0] && message.sequence > 1) {
+    if (message === unreadMessages[0] && !isOnlyEnquiryUnread) {
       rows.push({ type: 'unread', key: 'unread', count: unreadMessages.length });
     }
 

@@ -31,13 +31,21 @@ describe('buildThreadRows', () => {
     expect(rows[2]).toMatchObject({ type: 'unread', count: 2 });
   });
 
-  it('omits the unread divider when the whole thread is unread', () => {
+  it('omits the unread divider when only the first message is unread', () => {
     const rows = buildRows([{}], {
       enquiry: { viewerRole: 'operator', counterpartReadSequence: 1 },
       unreadRange: { after: 0, through: 1 },
     });
 
     expect(rows.map(({ type }) => type)).toEqual(['day', 'message']);
+  });
+
+  it('omits the unread divider until the first unread message has loaded', () => {
+    const replies = [3, 4].map((sequence) => ({ sequence, senderRole: 'operator' }) as const);
+
+    const rows = buildRows(replies, { unreadRange: { after: 1, through: 4 } });
+
+    expect(rows.map(({ type }) => type)).toEqual(['day', 'message', 'message']);
   });
 
   it('marks only the last read message as seen', () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { LargeTitle } from '@/components/ui/LargeTitle';
+import { useToday } from '@/hooks/useAppFocus';
 import type { EnquiryFilter } from '@/hooks/useEnquiries';
 
 import { EnquiryList } from './EnquiryList';
@@ -24,6 +25,7 @@ interface EnquiryBrowserProps {
 /** The title, filters and list of the Enquiries tab. Each role keeps its own filter. */
 export function EnquiryBrowser({ role, children }: EnquiryBrowserProps): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const filter = filters[role];
 
@@ -40,8 +42,8 @@ export function EnquiryBrowser({ role, children }: EnquiryBrowserProps): ReactEl
       <LargeTitle title={t('enquiry.list.title')} trailing={spaceFilter} />
       {children}
       <StatusFilterChips key={role} filter={filter} onChange={(status) => updateFilter({ status })} />
-      {/* The key returns the list to its top when the filter changes. */}
-      <View key={JSON.stringify(filter)} style={styles.list}>
+      {/* A new filter returns the list to its top, and a new date renews its relative timestamps. */}
+      <View key={JSON.stringify([filter, today])} style={styles.list}>
         <EnquiryList
           filter={filter}
           onClearFilter={() => updateFilter({ status: 'all', spaceId: undefined })}

@@ -1,7 +1,6 @@
 import { useField } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { PlanToggle } from '@/components/spaces/PlanToggle';
@@ -49,11 +48,6 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
     form.setFieldValue('duration', 1);
   }
 
-  function showOptions(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   const selectedOption = findPlanOption(space, optionField.state.value);
 
   return (
@@ -65,11 +59,11 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
         label={t('enquiry.form.option')}
         value={
           selectedOption
-            ? `${selectedOption.label} · ${formatPrice(selectedOption)}`
+            ? joinLabels([selectedOption.label, formatPrice(selectedOption)])
             : t('enquiry.form.optionPlaceholder')
         }
         error={optionField.state.meta.errors[0]?.message}
-        onPress={showOptions}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
         isVisible={isSheetVisible}

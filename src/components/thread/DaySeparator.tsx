@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useToday } from '@/hooks/useAppFocus';
 import { spacing } from '@/theme';
-import { countDaysSince, formatCalendarDate, getTodayInIndia, parseCalendarDate } from '@/utils/date';
+import { addToCalendarDate, formatCalendarDate, parseCalendarDate } from '@/utils/date';
 
 export function DaySeparator({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
 
   function formatDay(): string {
-    const elapsedDays = countDaysSince(date);
-    if (elapsedDays === 0) return t('thread.today');
-    if (elapsedDays === 1) return t('thread.yesterday');
+    if (date === today) return t('thread.today');
+    if (date === addToCalendarDate(today, { days: -1 })) return t('thread.yesterday');
 
-    const isThisYear = isSameYear(parseCalendarDate(date), parseCalendarDate(getTodayInIndia()));
+    const isThisYear = isSameYear(parseCalendarDate(date), parseCalendarDate(today));
     return formatCalendarDate(date, isThisYear ? 'weekdayDayMonth' : 'full');
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { EnquiryStatusBadge } from '@/components/enquiries/EnquiryStatusBadge';
@@ -22,7 +22,6 @@ export function SeekerThreadHeader({ enquiry }: { enquiry: Schema<'Enquiry'> }):
   const { name, locality, cityName } = enquiry.space;
 
   function showMenu(): void {
-    Keyboard.dismiss();
     setSheetStep('menu');
     setIsSheetVisible(true);
   }
@@ -57,7 +56,7 @@ export function SeekerThreadHeader({ enquiry }: { enquiry: Schema<'Enquiry'> }):
         onClose={hideSheet}
       >
         {sheetStep === 'menu' ? (
-          <ThreadMenu enquiry={enquiry} onNavigate={hideSheet} onCloseEnquiry={() => setSheetStep('close')} />
+          <ThreadMenu enquiry={enquiry} onDismiss={hideSheet} onCloseEnquiry={() => setSheetStep('close')} />
         ) : (
           <CloseEnquiryForm enquiry={enquiry} onFinish={hideSheet} />
         )}

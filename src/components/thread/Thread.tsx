@@ -26,7 +26,7 @@ export function Thread({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElemen
         <OperatorThreadHeader enquiry={enquiry} />
       )}
       <ThreadBanner enquiry={enquiry} />
-      <ThreadList ref={listRef} enquiry={enquiry} />
+      <ThreadList listRef={listRef} enquiry={enquiry} />
       {enquiry.allowedActions.canSend ? (
         <ThreadComposer enquiry={enquiry} onSend={scrollToNewest} />
       ) : (

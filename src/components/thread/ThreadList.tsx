@@ -1,9 +1,10 @@
-import type { ReactElement, Ref } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type RefObject } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { useMarkThreadRead } from '@/hooks/useMarkThreadRead';
 import { useMessages } from '@/hooks/useMessages';
+import { useOlderMessages } from '@/hooks/useOlderMessages';
 import { useThreadRows } from '@/hooks/useThreadRows';
 import { spacing } from '@/theme';
 import type { ThreadRow } from '@/utils/threadRows';
@@ -11,38 +12,54 @@ import type { ThreadRow } from '@/utils/threadRows';
 import { ThreadRowView } from './ThreadRowView';
 import { ThreadStart } from './ThreadStart';
 
-// A new message scrolls into view only when the reader is already near the newest one.
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const MIN_INITIAL_ROW_COUNT = 20;
+/** A new message scrolls into view only when the list is within this distance of the newest one. */
+const AUTOSCROLL_THRESHOLD = 120;
 
 interface ThreadListProps {
   enquiry: Schema<'Enquiry'>;
-  ref: Ref<FlatList<ThreadRow>>;
+  listRef: RefObject<FlatList<ThreadRow> | null>;
 }
 
 /** Inverted, so that neither an older page nor the keyboard moves the newest message off the composer. */
-export function ThreadList({ enquiry, ref }: ThreadListProps): ReactElement {
+export function ThreadList({ enquiry, listRef }: ThreadListProps): ReactElement {
   const messagesQuery = useMessages(enquiry.id);
   const rows = useThreadRows(enquiry, messagesQuery);
+  const requestOlderMessages = useOlderMessages(messagesQuery, enquiry.readSequence + 1);
   useMarkThreadRead(enquiry, messagesQuery.data?.at(-1)?.sequence ?? 0);
 
-  async function loadOlderMessages(): Promise<void> {
-    if (!messagesQuery.hasNextPage || messagesQuery.isFetchNextPageError) return;
-    // fetchNextPage would cancel a running refetch, and with it the newest messages.
-    if (messagesQuery.isRefetching) await messagesQuery.refetch({ cancelRefetch: false });
-    await messagesQuery.fetchNextPage({ cancelRefetch: false });
+  const [hasScrolledToDivider, setHasScrolledToDivider] = useState(false);
+  const dividerIndex = rows.findIndex(({ type }) => type === 'unread');
+  const isScrollPending = dividerIndex !== -1 && !hasScrolledToDivider;
+
+  function scrollToDivider(): void {
+    // The list records a row's position after that row's own layout event.
+    requestAnimationFrame(() => {
+      listRef.current?.scrollToIndex({ index: dividerIndex, viewPosition: 1, animated: false });
+      setHasScrolledToDivider(true);
+    });
   }
 
   return (
     <FlatList
-      ref={ref}
+      ref={listRef}
       testID="thread-list"
       inverted
       data={rows}
-      renderItem={({ item }) => <ThreadRowView row={item} enquiry={enquiry} />}
+      renderItem={({ item }) => (
+        <View onLayout={isScrollPending && item.type === 'unread' ? scrollToDivider : undefined}>
+          <ThreadRowView row={item} enquiry={enquiry} />
+        </View>
+      )}
       ListFooterComponent={<ThreadStart enquiry={enquiry} messagesQuery={messagesQuery} />}
-      initialNumToRender={20}
-      onEndReached={loadOlderMessages}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // Rows vary in height, so the list can scroll only to one that it has rendered.
+      initialNumToRender={Math.max(MIN_INITIAL_ROW_COUNT, dividerIndex + 1)}
+      onScrollToIndexFailed={scrollToDivider}
+      onEndReached={requestOlderMessages}
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: isScrollPending ? undefined : AUTOSCROLL_THRESHOLD,
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

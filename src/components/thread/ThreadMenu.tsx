@@ -10,24 +10,23 @@ import { spacing } from '@/theme';
 
 interface ThreadMenuProps {
   enquiry: Schema<'Enquiry'>;
-  /** Called before an item opens another screen. */
-  onNavigate: () => void;
+  onDismiss: () => void;
   onCloseEnquiry: () => void;
 }
 
-export function ThreadMenu({ enquiry, onNavigate, onCloseEnquiry }: ThreadMenuProps): ReactElement {
+export function ThreadMenu({ enquiry, onDismiss, onCloseEnquiry }: ThreadMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSimilarSpaces = useOpenSimilarSpaces(enquiry);
   const { canReview, canClose } = enquiry.allowedActions;
 
   function openSpaceScreen(name: 'SpaceDetail' | 'ReviewForm'): void {
-    onNavigate();
     navigation.navigate(name, { spaceId: enquiry.space.id });
   }
 
   function openResults(): void {
-    onNavigate();
+    // The sheet would cover the toast of a failure.
+    onDismiss();
     openSimilarSpaces();
   }
 

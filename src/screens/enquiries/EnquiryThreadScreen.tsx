@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/errors';
 import { SignedOutEnquiries } from '@/components/enquiries/SignedOutEnquiries';
 import { Thread } from '@/components/thread/Thread';
 import { ThreadFallback } from '@/components/thread/ThreadFallback';
@@ -15,7 +16,8 @@ export function EnquiryThreadScreen({ navigation, route }: RootScreenProps<'Enqu
   const isSignedIn = useIsSignedIn();
   const { data: enquiry, error, refetch } = useEnquiry(isSignedIn ? route.params.enquiryId : undefined);
 
-  if (!enquiry) {
+  // An enquiry stays cached after its space has passed to another operator.
+  if (!enquiry || hasErrorCode(error, 'not_found')) {
     return (
       <Screen topColor="surface">
         <ScreenHeader variant="surface" title={t('thread.title')} onBack={navigation.goBack} />
