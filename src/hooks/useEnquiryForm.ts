@@ -56,6 +56,7 @@ function setServerErrors(form: AnyFormApi, fieldErrors: Record<string, string> =
 export function useEnquiryForm(
   space: Schema<'SpaceDetail'>,
   defaultValues: EnquiryFormValues,
+  onComplete: () => void,
 ): EnquiryFormState {
   const replaceScreen = useReplaceScreen();
   const createMutation = useCreateEnquiry();
@@ -65,11 +66,13 @@ export function useEnquiryForm(
     const { plan, ...request } = values;
     const enquiry = await createMutation.mutateAsync({ ...request, spaceId: space.id });
     triggerLightHaptic();
+    onComplete();
     replaceScreen('EnquirySent', { enquiryId: enquiry.id });
   }
 
   async function continueOpenEnquiry(enquiryId: string, values: EnquiryFormValues): Promise<void> {
     appendToDraft(enquiryId, buildDuplicateDraft(values, await prefetchEnquiry(enquiryId)));
+    onComplete();
     replaceScreen('EnquiryThread', { enquiryId });
     showToast({ message: i18n.t('errors.codes.duplicate_enquiry') });
   }
@@ -80,9 +83,11 @@ export function useEnquiryForm(
     formApi: AnyFormApi,
   ): Promise<void> {
     if (!(error instanceof ApiError)) throw error;
-    if (error.code === 'duplicate_enquiry' && error.enquiryId)
+    if (error.code === 'duplicate_enquiry' && error.enquiryId) {
       await continueOpenEnquiry(error.enquiryId, values);
-    else setServerErrors(formApi, error.fieldErrors);
+    } else {
+      setServerErrors(formApi, error.fieldErrors);
+    }
   }
 
   const form: EnquiryFormApi = useForm({

@@ -10,6 +10,8 @@ interface PrefillSources {
   searchTeamSize: number;
   planOptionId?: string;
   previousEnquiry?: Schema<'Enquiry'>;
+  /** What the user typed in the thread of `previousEnquiry` and could not send. */
+  unsentText?: string;
 }
 
 export function findPlanOption(
@@ -21,7 +23,7 @@ export function findPlanOption(
 
 /** A previous enquiry takes precedence over the search and the profile, wherever it is still valid. */
 export function buildInitialValues(sources: PrefillSources): EnquiryFormValues {
-  const { space, user, searchTeamSize, planOptionId, previousEnquiry } = sources;
+  const { space, user, searchTeamSize, planOptionId, previousEnquiry, unsentText = '' } = sources;
   const today = getTodayInIndia();
   const option =
     findPlanOption(space, previousEnquiry?.planOptionId ?? planOptionId) ??
@@ -45,7 +47,7 @@ export function buildInitialValues(sources: PrefillSources): EnquiryFormValues {
     teamSize: previousEnquiry.teamSize,
     duration: previousEnquiry.plan === defaults.plan ? previousEnquiry.duration : defaults.duration,
     startDate: previousEnquiry.startDate >= today ? previousEnquiry.startDate : defaults.startDate,
-    message: previousEnquiry.message,
+    message: `${previousEnquiry.message}\n\n${unsentText}`.trim(),
     contactName: previousEnquiry.contactName,
   };
 }

@@ -30,9 +30,11 @@ interface EnquiryFormProps {
   space: Schema<'SpaceDetail'>;
   /** Read once, on mount. */
   initialValues: EnquiryFormValues;
+  /** Called once the content is in a new enquiry, or in the draft of an open one. */
+  onComplete: () => void;
 }
 
-export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactElement {
+export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const requireSignIn = useRequireSignIn();
@@ -40,7 +42,7 @@ export function EnquiryForm({ space, initialValues }: EnquiryFormProps): ReactEl
   const phoneInputRef = useRef<TextInput>(null);
 
   const [defaultValues] = useState(initialValues);
-  const { form, submitError } = useEnquiryForm(space, defaultValues);
+  const { form, submitError } = useEnquiryForm(space, defaultValues, onComplete);
   const values = useStore(form.store, (state) => state.values);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 

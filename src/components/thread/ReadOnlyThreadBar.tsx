@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
+import { useDraft } from '@/store/draft.store';
 import { getCounterpartName } from '@/utils/enquiryText';
 
 function getReadOnlyReason(
@@ -22,6 +24,7 @@ export function ReadOnlyThreadBar({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSimilarSpaces = useOpenSimilarSpaces(enquiry);
+  const draft = useDraft(enquiry.id).trim();
 
   function openPrefilledForm(): void {
     navigation.navigate('EnquiryForm', { spaceId: enquiry.space.id, previousEnquiryId: enquiry.id });
@@ -29,6 +32,16 @@ export function ReadOnlyThreadBar({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
 
   return (
     <BottomBar>
+      {draft !== '' && (
+        <Card variant="outlined">
+          <Typography variant="caption" color="textSecondary">
+            {t('thread.readOnly.draft')}
+          </Typography>
+          <Typography variant="small" numberOfLines={3} selectable>
+            {draft}
+          </Typography>
+        </Card>
+      )}
       <Typography variant="small" color="textSecondary" align="center">
         {t(`thread.readOnly.${getReadOnlyReason(enquiry)}`, { name: getCounterpartName(enquiry) })}
       </Typography>

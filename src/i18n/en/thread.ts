@@ -45,6 +45,7 @@ export const thread = {
     reopen: 'This enquiry is closed. Sending a message reopens it.',
   },
   readOnly: {
+    draft: 'Your unsent message',
     seekerDeleted: 'This person has deleted their account.',
     expired: 'This enquiry has expired.',
     unavailable: 'This space is not currently available, so the enquiry can’t be reopened.',

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEnquiry } from '@/hooks/useEnquiry';
 import { useSpace } from '@/hooks/useSpace';
+import { useUnsentText } from '@/hooks/useUnsentText';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import { useTeamSize } from '@/store/search.store';
 import { useCurrentUser } from '@/store/session.store';
@@ -27,6 +28,7 @@ function EnquiryFormContent({
   const searchTeamSize = useTeamSize();
   const spaceQuery = useSpace(spaceId);
   const { data: previousEnquiry, isLoading: isPreviousEnquiryLoading } = useEnquiry(previousEnquiryId);
+  const { unsentText, discardUnsentText } = useUnsentText(previousEnquiryId);
 
   if (spaceQuery.isPending || isPreviousEnquiryLoading) return <EnquiryFormSkeleton />;
   if (spaceQuery.isLoadingError) {
@@ -36,8 +38,10 @@ function EnquiryFormContent({
   }
 
   const space = spaceQuery.data;
-  const initialValues = buildInitialValues({ space, user, searchTeamSize, planOptionId, previousEnquiry });
-  return <EnquiryForm space={space} initialValues={initialValues} />;
+  const sources = { space, user, searchTeamSize, planOptionId, previousEnquiry, unsentText };
+  return (
+    <EnquiryForm space={space} initialValues={buildInitialValues(sources)} onComplete={discardUnsentText} />
+  );
 }
 
 export function EnquiryFormScreen({ navigation, route }: RootScreenProps<'EnquiryForm'>): ReactElement {
