@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
 import { useEnquiry } from '@/hooks/useEnquiry';
+import { useOpenMyEnquiries } from '@/hooks/useOpenMyEnquiries';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import { describeReplyTime } from '@/utils/replyTime';
@@ -17,10 +18,7 @@ import { describeReplyTime } from '@/utils/replyTime';
 export function EnquirySentScreen({ navigation, route }: RootScreenProps<'EnquirySent'>): ReactElement {
   const { t } = useTranslation();
   const { data: enquiry } = useEnquiry(route.params.enquiryId);
-
-  function openMyEnquiries(): void {
-    navigation.popTo('Tabs', { screen: 'Enquiries', params: { role: 'seeker' } });
-  }
+  const { mutate: openMyEnquiries, isPending: isOpening } = useOpenMyEnquiries(enquiry?.space.cityId);
 
   return (
     <Screen>
@@ -40,7 +38,7 @@ export function EnquirySentScreen({ navigation, route }: RootScreenProps<'Enquir
         <View style={styles.bottomSpacer} />
       </ScrollView>
       <BottomBar variant="plain">
-        <Button label={t('enquiry.sent.viewEnquiries')} onPress={openMyEnquiries} />
+        <Button label={t('enquiry.sent.viewEnquiries')} isBusy={isOpening} onPress={openMyEnquiries} />
         <Button label={t('enquiry.sent.keepExploring')} variant="text" onPress={navigation.goBack} />
       </BottomBar>
     </Screen>
