@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
@@ -25,6 +26,11 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** An iOS modal starts below the status bar, so its insets differ from the window's. */
+function renderModalLayout({ children }: { children: ReactElement }): ReactElement {
+  return <SafeAreaProvider>{children}</SafeAreaProvider>;
+}
+
 export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -34,7 +40,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="EnquiryForm" component={EnquiryFormScreen} options={slideUpOptions} />
       <Stack.Screen name="EnquirySent" component={EnquirySentScreen} options={fadeOptions} />
       <Stack.Screen name="EnquiryThread" component={EnquiryThreadScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} options={modalOptions} />
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={modalOptions}
+        layout={renderModalLayout}
+      />
       <Stack.Screen name="SpaceDetail" component={SpaceDetailScreen} />
       <Stack.Screen name="Gallery" component={GalleryScreen} options={fadeOptions} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, type ColorName } from '@/theme';
 
@@ -16,7 +16,7 @@ interface ScreenProps {
   topColor?: ColorName;
   statusBarStyle?: 'light' | 'dark';
   /** Safe-area edges to pad. Without `top`, content starts under the status bar and no banner renders. */
-  edges?: readonly Edge[];
+  edges?: readonly ('top' | 'bottom')[];
   /** Shrinks the content to the area above the keyboard. Forms use FormScrollView instead. */
   avoidsKeyboard?: boolean;
 }
@@ -30,14 +30,21 @@ export function Screen({
   avoidsKeyboard = false,
 }: ScreenProps): ReactElement {
   const isFocused = useIsFocused();
-  const banner = useContext(ScreenBannerContext);
+  // SafeAreaView pads only after its first native layout, which makes a new screen's content jump.
+  const insets = useSafeAreaInsets();
+  const banner = use(ScreenBannerContext);
 
   const insetColor = topColor ?? background;
   const defaultStatusBarStyle = insetColor === 'primary' ? 'light' : 'dark';
+  const insetStyle = {
+    paddingTop: edges.includes('top') ? insets.top : 0,
+    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
+    backgroundColor: colors[insetColor],
+  };
   const contentStyle = [styles.fill, { backgroundColor: colors[background] }];
 
   return (
-    <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: colors[insetColor] }]}>
+    <View style={[styles.fill, insetStyle]}>
       {isFocused && <StatusBar style={statusBarStyle ?? defaultStatusBarStyle} />}
       {edges.includes('top') && banner}
       {avoidsKeyboard ? (
@@ -47,7 +54,7 @@ export function Screen({
       ) : (
         <View style={contentStyle}>{children}</View>
       )}
-    </SafeAreaView>
+    </View>
   );
 }
 
