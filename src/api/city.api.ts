@@ -2,11 +2,8 @@ import { apiClient } from './client';
 import { hasErrorCode } from './errors';
 import type { QueryParams, Schema } from './types';
 
-export async function listCities(
-  params: QueryParams<'/cities'>,
-  signal?: AbortSignal,
-): Promise<Schema<'City'>[]> {
-  const { data } = await apiClient.get<Schema<'CityList'>>('/cities', { params, signal });
+export async function listCities(): Promise<Schema<'City'>[]> {
+  const { data } = await apiClient.get<Schema<'CityList'>>('/cities');
   return data.items;
 }
 

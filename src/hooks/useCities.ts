@@ -1,27 +1,18 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listCities, listLocalities } from '@/api/city.api';
 import type { Schema } from '@/api/types';
 import { queryClient } from '@/query/queryClient';
 
-function getCitiesKey(query: string): string[] {
-  return ['cities', query];
-}
+const citiesQueryOptions = queryOptions({ queryKey: ['cities'], queryFn: listCities });
 
-/** Cities with spaces come first. `query` also matches former names. */
-export function useCities(query = ''): UseQueryResult<Schema<'City'>[]> {
-  return useQuery({
-    queryKey: getCitiesKey(query),
-    queryFn: ({ signal }) => listCities({ query }, signal),
-    placeholderData: keepPreviousData,
-  });
+/** Cities with spaces come first. */
+export function useCities(): UseQueryResult<Schema<'City'>[]> {
+  return useQuery(citiesQueryOptions);
 }
 
 export async function loadCity(cityId: string): Promise<Schema<'City'>> {
-  const cities = await queryClient.ensureQueryData({
-    queryKey: getCitiesKey(''),
-    queryFn: () => listCities({}),
-  });
+  const cities = await queryClient.ensureQueryData(citiesQueryOptions);
   const city = cities.find(({ id }) => id === cityId);
   if (!city) throw new Error(`cityId must identify a listed city, received ${cityId}`);
   return city;

@@ -10,6 +10,7 @@ import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Typography } from '@/components/ui/Typography';
 import { useCities } from '@/hooks/useCities';
 import { spacing } from '@/theme';
+import { filterCities } from '@/utils/cityFilter';
 
 import { CityRow, CityRowSkeleton } from './CityRow';
 
@@ -24,7 +25,7 @@ interface CityListProps {
 
 export function CityList({ query, selectedCityId, onSelect, onClearQuery }: CityListProps): ReactElement {
   const { t } = useTranslation();
-  const citiesQuery = useCities(query);
+  const citiesQuery = useCities();
 
   if (citiesQuery.isPending) {
     return (
@@ -45,7 +46,7 @@ export function CityList({ query, selectedCityId, onSelect, onClearQuery }: City
     );
   }
 
-  const cities = citiesQuery.data;
+  const cities = filterCities(citiesQuery.data, query);
   if (cities.length === 0) {
     return (
       <EmptyState

@@ -1,15 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import type { Schema } from '@/api/types';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/theme';
 
 import { CityList } from './CityList';
-
-const SEARCH_DEBOUNCE_MS = 200;
 
 interface CityPickerProps {
   selectedCityId?: string | null;
@@ -21,7 +18,7 @@ interface CityPickerProps {
 export function CityPicker({ selectedCityId, onSelect, children }: CityPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = searchText.trim();
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
@@ -78,6 +78,16 @@ describe('city list', () => {
     fillField('Search cities', ' BOMBAY ');
 
     expect(await screen.findByText('Maharashtra · also Bombay')).toBeVisible();
+  });
+
+  it('searches the cached list while offline', async () => {
+    const { services } = await renderScreen('CityList');
+    await screen.findByText('Mumbai');
+    act(() => services.network.setOnline(false));
+
+    fillField('Search cities', 'mum');
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/Mumbai/);
   });
 
   it('restores the whole list after a search without matches', async () => {
