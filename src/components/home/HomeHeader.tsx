@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AssistantBar } from '@/components/assistant/AssistantBar';
-import { PlanToggle } from '@/components/spaces/PlanToggle';
+import { SearchPlanToggle } from '@/components/spaces/SearchPlanToggle';
 import { Chip } from '@/components/ui/Chip';
 import { Typography } from '@/components/ui/Typography';
-import { selectPlan, usePlan, useSelectedCity } from '@/store/search.store';
+import { useSelectedCity } from '@/store/search.store';
 import { colors, radii, spacing } from '@/theme';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const city = useSelectedCity();
-  const plan = usePlan();
 
   return (
     <View style={styles.header}>
@@ -30,7 +29,7 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate('CityList')}
           style={styles.cityChip}
         />
-        <PlanToggle variant="onPrimary" value={plan} onChange={selectPlan} />
+        <SearchPlanToggle variant="onPrimary" />
       </View>
       <Typography variant="title" color="textOnPrimary" role="heading">
         {t('discovery.home.title')}

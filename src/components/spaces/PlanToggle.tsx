@@ -7,7 +7,7 @@ import { getPlanLabel } from '@/utils/spaceLabels';
 
 import { PLANS } from './spaceAttributes';
 
-interface PlanToggleProps {
+export interface PlanToggleProps {
   value: Schema<'Plan'>;
   onChange: (plan: Schema<'Plan'>) => void;
   variant?: 'light' | 'onPrimary';

@@ -1,6 +1,7 @@
 export const discovery = {
   plan: 'Plan',
   plans: { day: 'Day', monthly: 'Monthly' },
+  planOffline: { day: 'Go online to see day prices.', monthly: 'Go online to see monthly prices.' },
   spaceTypes: {
     coworking: 'Coworking',
     hot_desk: 'Hot desk',

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Comparison } from '@/components/compare/Comparison';
-import { PlanToggle } from '@/components/spaces/PlanToggle';
+import { SearchPlanToggle } from '@/components/spaces/SearchPlanToggle';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { usePriceContext } from '@/hooks/usePriceContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, useCompareEntries } from '@/store/compare.store';
-import { selectPlan } from '@/store/search.store';
+import { useTeamSize } from '@/store/search.store';
 
 export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();
-  const { plan, teamSize } = usePriceContext();
+  const teamSize = useTeamSize();
   const spaceCount = useCompareEntries().length;
 
   if (spaceCount < MIN_COMPARE_COUNT) {
@@ -36,7 +35,7 @@ export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): React
         title={t('compare.title')}
         subtitle={t('compare.subtitle', { spaceCount, teamSize })}
         onBack={navigation.goBack}
-        trailing={<PlanToggle value={plan} onChange={selectPlan} />}
+        trailing={<SearchPlanToggle />}
       />
       <Comparison />
     </Screen>

@@ -5,13 +5,13 @@ import { ResultsFooter } from '@/components/results/ResultsFooter';
 import { ResultsList } from '@/components/results/ResultsList';
 import { ResultsMap } from '@/components/results/ResultsMap';
 import { SearchToolbar } from '@/components/results/SearchToolbar';
-import { PlanToggle } from '@/components/spaces/PlanToggle';
+import { SearchPlanToggle } from '@/components/spaces/SearchPlanToggle';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useMapResults, useSearchResults } from '@/hooks/useSpaceSearch';
 import type { RootScreenProps } from '@/navigation/routes';
 import { calculateBounds, usePlatformServices, type MapBounds } from '@/platform';
-import { selectPlan, updateFilters, useSearchStore, useSelectedCity } from '@/store/search.store';
+import { updateFilters, useSearchStore, useSelectedCity } from '@/store/search.store';
 import { CLEARED_FILTER_VALUES, MIN_TEAM_SIZE } from '@/utils/searchFilters';
 import { formatSpaceCount } from '@/utils/spaceLabels';
 
@@ -61,7 +61,7 @@ export function ResultsScreen({ navigation }: RootScreenProps<'Results'>): React
         variant="surface"
         title={bounds ? t('discovery.results.mapArea') : city.name}
         subtitle={describeResultCount()}
-        trailing={<PlanToggle value={plan} onChange={selectPlan} />}
+        trailing={<SearchPlanToggle />}
         onBack={navigation.goBack}
       >
         <SearchToolbar scope={scope} onClearBounds={initialMapBounds ? undefined : clearBounds} />

@@ -60,6 +60,16 @@ describe('list', () => {
 
     expect(await screen.findByText('₹500 /day')).toBeOnTheScreen();
   });
+
+  it('keeps the cached prices when the other plan is pressed offline', async () => {
+    const { services } = await renderSavedSpace();
+    act(() => services.network.setOnline(false));
+
+    await pressControl('radio', 'Day');
+
+    expect(screen.getByText('Go online to see day prices.')).toBeOnTheScreen();
+    expect(screen.getByText('₹8,500 /month')).toBeOnTheScreen();
+  });
 });
 
 describe('saving', () => {
