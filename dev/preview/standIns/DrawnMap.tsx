@@ -1,4 +1,4 @@
-import { useId, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useImperativeHandle, useState } from 'react';
 import type { CSSProperties, PointerEvent, ReactElement, WheelEvent } from 'react';
 import { View } from 'react-native';
 
@@ -63,6 +63,12 @@ export function DrawnMap({ ref, isInteractive = true, ...props }: MapViewProps):
     const resolution = degreesPerPixel * Math.exp(event.deltaY * ZOOM_RATE_PER_WHEEL_PIXEL);
     finishMove(calculateViewport(center, Math.min(resolution, MAX_DEGREES_PER_PIXEL)), true);
   }
+
+  const reportLoadFailure = useEffectEvent(() => props.onLoadFailure?.());
+  // Google Maps gets no tiles when it opens offline.
+  useEffect(() => {
+    if (!navigator.onLine) reportLoadFailure();
+  }, []);
 
   useImperativeHandle(ref, () => ({ showBounds: (targetBounds) => finishMove(targetBounds, false) }));
 
