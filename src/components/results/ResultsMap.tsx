@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapResults } from '@/hooks/useSpaceSearch';
 import {
   calculateBounds,
+  calculateCenter,
   usePlatformServices,
   type Coordinates,
   type MapBounds,
@@ -62,6 +63,17 @@ export function ResultsMap({
     if (isUserGesture) setHasMovedSinceSearch(true);
   }
 
+  // The card and its controls can cover most of the lower half, so a pin there moves up to the middle.
+  function selectPin(spaceId: string): void {
+    setSelectedSpaceId(spaceId);
+    const space = spaces.find(({ id }) => id === spaceId);
+    const latOffset = space ? space.lat - calculateCenter(visibleBounds).lat : 0;
+    if (latOffset >= 0) return;
+
+    const { south, north } = visibleBounds;
+    mapRef.current?.showBounds({ ...visibleBounds, south: south + latOffset, north: north + latOffset });
+  }
+
   function showPosition(position: Coordinates): void {
     setHasMovedSinceSearch(true);
     mapRef.current?.showBounds(calculateBounds([position], NEARBY_MARGIN_DEGREES));
@@ -86,7 +98,7 @@ export function ResultsMap({
         pins={clusters.map((cluster) => buildPricePin(cluster, cluster === selectedCluster))}
         selectedPinId={selectedPinId}
         bottomInset={bottom + SELECTED_CARD_HEIGHT}
-        onPinPress={setSelectedSpaceId}
+        onPinPress={selectPin}
         onMapPress={() => setSelectedSpaceId(null)}
         onMoveEnd={handleMoveEnd}
         onLoadFailure={handleLoadFailure}

@@ -13,6 +13,7 @@ import {
 import { createFakeServices, type FakeServices } from '../../support/fakes';
 import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
+import { createSpace } from '../../support/spaces';
 
 async function searchPannedArea({ map }: FakeServices) {
   act(() => map.panToBounds({ south: 12.9, west: 77.7, north: 13, east: 77.8 }));
@@ -35,6 +36,19 @@ describe('pins', () => {
     await pressButton('Space 1, ₹8.5k, and 2 more');
 
     expect(screen.getAllByTestId('space-row')).toHaveLength(3);
+  });
+
+  it.each([
+    ['centres a pin from the lower half, clear of its card', 12.25, 12.25],
+    ['stays still for a pin in the upper half', 12.75, 12.5],
+  ])('%s', async (_description, pinLat, expectedCenterLat) => {
+    createSpace({ lat: pinLat, lon: 77.25 });
+    const { services } = await renderResultsMap();
+    act(() => services.map.panToBounds({ south: 12, west: 77, north: 13, east: 78 }));
+
+    await pressButton('Banyan Works, ₹8.5k');
+
+    expect(calculateCenter(services.map.getVisibleBounds())).toEqual({ lat: expectedCenterLat, lon: 77.5 });
   });
 
   it('hides the card when the map is pressed', async () => {
