@@ -2,10 +2,8 @@ import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 
 import { formatInr } from './currency';
-import { describePriceBasis, getPeriodLabel } from './priceLabels';
+import { describePriceBasis, getPeriodLabel, type PricedOption } from './priceLabels';
 import { formatPeopleCount } from './spaceLabels';
-
-type OptionPrice = Omit<Schema<'MatchedOption'>, 'planOptionId'>;
 
 export function getPriceUnitLabel({ plan, isPerSeat }: Schema<'PlanOption'>): string {
   const period = getPeriodLabel(plan);
@@ -13,7 +11,7 @@ export function getPriceUnitLabel({ plan, isPerSeat }: Schema<'PlanOption'>): st
 }
 
 /** Accompanies the listed price, such as "₹51,000 for 6" or "Office for 8". */
-export function describeTeamFit(option: OptionPrice, teamSize: number): string {
+export function describeTeamFit(option: PricedOption, teamSize: number): string {
   const { seats, isPerSeat, teamTotalInr } = option;
   if (teamTotalInr === null) return i18n.t('space.plans.tooSmall', { seats, teamSize });
   if (isPerSeat && teamSize > 1)
@@ -23,7 +21,7 @@ export function describeTeamFit(option: OptionPrice, teamSize: number): string {
 }
 
 /** Accompanies the team total, such as "for 6 people" or "Office for 8". */
-export function describeTeamTotal(option: OptionPrice, teamSize: number): string {
+export function describeTeamTotal(option: PricedOption, teamSize: number): string {
   if (option.isPerSeat) return i18n.t('space.plans.forTeam', { people: formatPeopleCount(teamSize) });
   return describeTeamFit(option, teamSize);
 }

@@ -3,10 +3,11 @@ import { i18n } from '@/i18n';
 
 import { formatInr } from './currency';
 
-type OptionPrice = Pick<Schema<'MatchedOption'>, 'priceInr' | 'seats' | 'isPerSeat' | 'teamTotalInr'>;
+/** The fields that a matched option and a plan option share. */
+export type PricedOption = Omit<Schema<'MatchedOption'>, 'planOptionId'>;
 
 /** An office that does not seat the team has no team total, so its own price is shown. */
-export function getDisplayedPriceInr({ teamTotalInr, priceInr }: OptionPrice): number {
+export function getDisplayedPriceInr({ teamTotalInr, priceInr }: PricedOption): number {
   return teamTotalInr ?? priceInr;
 }
 
@@ -19,7 +20,7 @@ export function getGstLabel(gstIncluded: boolean): string {
 }
 
 /** Says what the displayed price pays for, such as "₹8,500 × 6 seats" or "Office for 8". */
-export function describePriceBasis({ priceInr, seats, isPerSeat, teamTotalInr }: OptionPrice): string {
+export function describePriceBasis({ priceInr, seats, isPerSeat, teamTotalInr }: PricedOption): string {
   if (teamTotalInr === null) return i18n.t('discovery.price.largestOffice', { seats });
   if (seats > 1) return i18n.t('discovery.price.office', { seats });
   if (!isPerSeat) return i18n.t('discovery.price.businessAddress');

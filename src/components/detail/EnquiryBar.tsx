@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
+import { OptionPrice } from '@/components/spaces/OptionPrice';
 import { SpacePrice } from '@/components/spaces/SpacePrice';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Typography } from '@/components/ui/Typography';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { PlanSelection } from '@/hooks/usePlanSelection';
 import { useStartEnquiry } from '@/hooks/useStartEnquiry';
 import { useTeamSize } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { formatInr } from '@/utils/currency';
 import { describeTeamTotal } from '@/utils/planOptionLabels';
-import { getDisplayedPriceInr, getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
 
 interface EnquiryBarProps {
   space: Schema<'SpaceSummary'>;
@@ -26,24 +24,6 @@ interface EnquiryBarProps {
 
 interface BarAction extends Pick<ButtonProps, 'label' | 'onPress'> {
   disabledReason?: string;
-}
-
-function TeamTotal({ option }: { option: Schema<'PlanOption'> }): ReactElement {
-  const teamSize = useTeamSize();
-
-  return (
-    <>
-      <Typography variant="heading" color="primary">
-        {formatInr(getDisplayedPriceInr(option))}{' '}
-        <Typography variant="small" color="textSecondary">
-          {getPeriodLabel(option.plan)}
-        </Typography>
-      </Typography>
-      <Typography variant="small" color="textSecondary">
-        {describeTeamTotal(option, teamSize)}, {getGstLabel(option.gstIncluded)}
-      </Typography>
-    </>
-  );
 }
 
 function useBarAction({ space, viewer, selection }: EnquiryBarProps): BarAction {
@@ -80,6 +60,7 @@ function useBarAction({ space, viewer, selection }: EnquiryBarProps): BarAction 
 
 export function EnquiryBar(props: EnquiryBarProps): ReactElement {
   const { disabledReason, ...buttonProps } = useBarAction(props);
+  const teamSize = useTeamSize();
   const { status } = props.space;
   const { plan, selectedOption } = props.selection;
 
@@ -91,7 +72,12 @@ export function EnquiryBar(props: EnquiryBarProps): ReactElement {
       <View testID="enquiry-bar" style={styles.bar}>
         <View style={styles.price}>
           {selectedOption && status !== 'paused' ? (
-            <TeamTotal option={selectedOption} />
+            <OptionPrice
+              option={selectedOption}
+              plan={plan}
+              basis={describeTeamTotal(selectedOption, teamSize)}
+              size="large"
+            />
           ) : (
             <SpacePrice space={{ status, matchedOption: null }} plan={plan} />
           )}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
-import { Typography } from '@/components/ui/Typography';
-import { formatInr } from '@/utils/currency';
-import { describePriceBasis, getDisplayedPriceInr, getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
+import { describePriceBasis } from '@/utils/priceLabels';
+
+import { OptionPrice } from './OptionPrice';
 
 interface SpacePriceProps {
   space: Pick<Schema<'SpaceSummary'>, 'status' | 'matchedOption'>;
@@ -15,7 +15,7 @@ interface SpacePriceProps {
 }
 
 /** The team total with its basis and GST label, or the reason why the space has no price. */
-export function SpacePrice({ space, plan, size = 'regular' }: SpacePriceProps): ReactElement {
+export function SpacePrice({ space, plan, size }: SpacePriceProps): ReactElement {
   const { t } = useTranslation();
   const option = space.matchedOption;
 
@@ -24,19 +24,7 @@ export function SpacePrice({ space, plan, size = 'regular' }: SpacePriceProps): 
   if (!option)
     return <Badge tone="neutral" label={t(`discovery.price.noOption.${plan}`)} style={styles.badge} />;
 
-  return (
-    <View>
-      <Typography variant={size === 'large' ? 'heading' : 'bodyStrong'} color="primary">
-        {formatInr(getDisplayedPriceInr(option))}{' '}
-        <Typography variant="small" color="textSecondary">
-          {getPeriodLabel(plan)}
-        </Typography>
-      </Typography>
-      <Typography variant={size === 'large' ? 'small' : 'caption'} color="textSecondary">
-        {describePriceBasis(option)}, {getGstLabel(option.gstIncluded)}
-      </Typography>
-    </View>
-  );
+  return <OptionPrice option={option} plan={plan} basis={describePriceBasis(option)} size={size} />;
 }
 
 const styles = StyleSheet.create({
