@@ -4,16 +4,16 @@ import { Animated, StyleSheet, View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
 import { colors, sizes, spacing } from '@/theme';
+import type { CompareWidths } from '@/utils/compareWidths';
 
-export interface CompareLayout {
+export interface CompareLayout extends CompareWidths {
   spaces: Schema<'SpaceSummary'>[];
-  labelWidth: number;
-  columnWidth: number;
   scrollX: Animated.Value;
 }
 
 interface CompareRowProps {
   layout: CompareLayout;
+  /** Omit it for a row of controls. With it, a screen reader reads each cell whole, then its space's name. */
   label?: string;
   background: 'surface' | 'background';
   renderCell: (space: Schema<'SpaceSummary'>) => ReactNode;
@@ -34,7 +34,12 @@ export function CompareRow({ layout, label, background, renderCell }: CompareRow
         </Typography>
       </Animated.View>
       {spaces.map((space) => (
-        <View key={space.id} style={[styles.cell, { width: columnWidth }]}>
+        <View
+          key={space.id}
+          accessible={label !== undefined}
+          accessibilityHint={label && space.name}
+          style={[styles.cell, { width: columnWidth }]}
+        >
           {renderCell(space)}
         </View>
       ))}

@@ -5,29 +5,25 @@ import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useStartEnquiry } from '@/hooks/useStartEnquiry';
 import { colors, spacing } from '@/theme';
+import { calculateCompareWidths } from '@/utils/compareWidths';
 
 import { CompareColumnHeader } from './CompareColumnHeader';
 import { CompareRow, type CompareLayout } from './CompareRow';
 import { buildCompareRows } from './compareRows';
 
-const LABEL_WIDTH = 106;
-const MIN_COLUMN_WIDTH = 106;
-const SCROLLING_COLUMN_WIDTH = 126;
-
 export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isOffline = useIsOffline();
   const startEnquiry = useStartEnquiry();
   const [scrollX] = useState(() => new Animated.Value(0));
 
-  const labelWidth = LABEL_WIDTH * fontScale;
-  const fittedWidth = (width - labelWidth) / spaces.length;
-  const canFitColumns = fittedWidth >= MIN_COLUMN_WIDTH * fontScale;
-  const columnWidth = canFitColumns ? fittedWidth : SCROLLING_COLUMN_WIDTH * fontScale;
+  const { labelWidth, columnWidth } = calculateCompareWidths(spaces.length, width, fontScale);
   const layout: CompareLayout = { spaces, labelWidth, columnWidth, scrollX };
 
   return (

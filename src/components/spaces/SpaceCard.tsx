@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CompareCheckbox } from '@/components/compare/CompareCheckbox';
 import { SaveButton } from '@/components/saved/SaveButton';
@@ -10,7 +10,8 @@ import { PressableCard } from '@/components/ui/PressableCard';
 import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
-import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
+import { useFontScale } from '@/hooks/useFontScale';
+import { radii, sizes, spacing } from '@/theme';
 import { formatDistance, getAmenityLabel, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
@@ -21,9 +22,8 @@ const COMPARE_CHECKBOX_WIDTH = 116;
 const COMPARE_LABEL_WIDTH = 62;
 
 export function SpaceCard({ space, plan, onPress }: SpaceCardProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const checkboxWidth =
-    COMPARE_CHECKBOX_WIDTH + COMPARE_LABEL_WIDTH * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
+  const fontScale = useFontScale();
+  const checkboxWidth = COMPARE_CHECKBOX_WIDTH + COMPARE_LABEL_WIDTH * (fontScale - 1);
 
   return (
     <PressableCard

@@ -39,3 +39,12 @@ it('does not keep the compare state of the previous space when recycled', async 
 
   expect(screen.getByRole('checkbox', { name: 'Compare Neem Court' })).not.toBeChecked();
 });
+
+// VoiceOver treats a button as one element and skips the controls inside it.
+it.each(['Save Banyan Works', 'Compare Banyan Works'])('renders "%s" outside the card’s button', (label) => {
+  renderWithProviders(<SpaceCard space={FIRST_SPACE} plan="monthly" onPress={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name: 'Banyan Works' })).not.toContainElement(
+    screen.getByLabelText(label),
+  );
+});
