@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
 import { insertSpaces, type TestSpace } from './support/catalogue';
-import { getPins, panMap, showMap } from './support/discovery';
+import { fillTeamFilters, getPins, panMap, showMap } from './support/discovery';
 import { expect, test } from './support/fixtures';
 
 // The seed leaves this city empty, so the spaces below are its whole catalogue.
@@ -58,12 +58,6 @@ const SPACES: TestSpace[] = [
 
 function getCards(page: Page) {
   return page.getByTestId('space-card');
-}
-
-async function fillTeamFilters(page: Page, { teamSize, budgetMax }: { teamSize: string; budgetMax: string }) {
-  await page.getByRole('button', { name: 'Filters' }).click();
-  await page.getByRole('textbox', { name: 'Team size' }).fill(teamSize);
-  await page.getByRole('textbox', { name: 'Maximum' }).fill(budgetMax);
 }
 
 test.beforeAll(({ api }) => insertSpaces(api, GWALIOR.id, SPACES));

@@ -16,6 +16,13 @@ export async function openResults(page: Page, api: TestApi, filters: Partial<Sea
   await page.getByRole('button', { name: 'All spaces' }).click();
 }
 
+export async function fillTeamFilters(page: Page, { teamSize = '1', budgetMin = '', budgetMax = '' }) {
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('textbox', { name: 'Team size' }).fill(teamSize);
+  await page.getByRole('textbox', { name: 'Minimum' }).fill(budgetMin);
+  await page.getByRole('textbox', { name: 'Maximum' }).fill(budgetMax);
+}
+
 export function getPins(page: Page) {
   return page.getByTestId('map').getByRole('button');
 }

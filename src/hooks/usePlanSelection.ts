@@ -3,8 +3,6 @@ import { useState } from 'react';
 import type { Schema } from '@/api/types';
 import { usePlan } from '@/store/search.store';
 
-import { useCachedSpaceSummary } from './useSpace';
-
 export interface PlanSelection {
   plan: Schema<'Plan'>;
   options: Schema<'PlanOption'>[];
@@ -28,10 +26,8 @@ export function usePlanSelection(
   planOptions: Schema<'PlanOption'>[] | undefined,
 ): PlanSelection {
   const searchPlan = usePlan();
-  const { matchedOption } = useCachedSpaceSummary(space.id) ?? space;
   const [selectedPlan, selectPlan] = useState<Schema<'Plan'>>();
-  // Starts from the card's option, which met the budget; the detail's own match ignores the budget.
-  const [selectedOptionId, selectOption] = useState(matchedOption?.planOptionId);
+  const [selectedOptionId, selectOption] = useState(space.matchedOption?.planOptionId);
 
   const allOptions = planOptions ?? listSummaryOptions(space, searchPlan);
   const defaultOption = allOptions.find((option) => option.plan === searchPlan) ?? allOptions[0];

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { replaceCompareSet } from '@/store/compare.store';
+import { updateFilters } from '@/store/search.store';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import { buildPlanOption, buildSpace } from '../../../dev/mock-api/records/discovery';
@@ -53,6 +54,13 @@ it('says which space has an amenity', async () => {
   expect(screen.getByLabelText('Parking at Neem Court: no')).toBeOnTheScreen();
 });
 
+it('names the space of a price for a screen reader', async () => {
+  await renderComparison();
+
+  const [priceCell] = screen.getAllByHintText('Neem Court');
+  expect(priceCell).toHaveTextContent(/₹57,000/);
+});
+
 it('keeps the column of a space without the selected plan', async () => {
   await renderComparison();
 
@@ -60,6 +68,24 @@ it('keeps the column of a space without the selected plan', async () => {
 
   await screen.findByText('No day plan');
   expect(getColumnNames()).toEqual(['Banyan Works', 'Neem Court']);
+});
+
+it('requests the columns with the search’s price criteria', async () => {
+  updateFilters({ teamSize: 6, budgetMinInr: 50_000 });
+
+  await renderComparison();
+
+  const [request] = mockApi.listRequests('GET /space-summaries');
+  expect(request?.query).toMatchObject({ plan: 'monthly', teamSize: '6', budgetMinInr: '50000' });
+});
+
+it('keeps the cached totals when the other plan is pressed offline', async () => {
+  const { services } = await renderComparison();
+  act(() => services.network.setOnline(false));
+
+  await pressControl('radio', 'Day');
+
+  expect(screen.getByText('₹10,030')).toBeOnTheScreen();
 });
 
 it('shows no total for an office that does not seat the team', async () => {
