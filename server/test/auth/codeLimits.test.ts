@@ -2,7 +2,7 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 
 import { getWrongCode, requestSignInCode, submitSignInCode } from '../support/codes.js';
-import { guest, startSecondInstance } from '../support/testServer.js';
+import { database, guest, mailer, startSecondInstance } from '../support/testServer.js';
 import { createTestUser } from '../support/users.js';
 
 const EMAIL = 'meera@example.com';
@@ -13,6 +13,14 @@ function submitWrongCodes(code, attemptCount) {
 
 async function requestCodes(codeCount) {
   for (let index = 0; index < codeCount; index += 1) await requestSignInCode(EMAIL);
+}
+
+async function requestCodesDuringOutage(codeCount) {
+  mailer.isAvailable = false;
+  for (let index = 0; index < codeCount; index += 1) {
+    await guest.post('/auth/code').send({ identifier: EMAIL }).expect(503);
+  }
+  mailer.isAvailable = true;
 }
 
 function requestCodeFromAddress(client, forwardedAddress, identifier = EMAIL) {
@@ -91,6 +99,20 @@ describe('code requests', () => {
       code: 'code_limit_reached',
       message: 'the limit is 5 codes per identifier in 900 seconds',
     });
+  });
+
+  it('does not count failed deliveries against the identifier', async () => {
+    await requestCodesDuringOutage(5);
+
+    const response = await guest.post('/auth/code').send({ identifier: EMAIL });
+
+    expect(response.status).toBe(204);
+  });
+
+  it('stores no code for a failed delivery', async () => {
+    await requestCodesDuringOutage(1);
+
+    expect(await database.selectFrom('oneTimeCodes').select('id').execute()).toEqual([]);
   });
 
   it('sends Retry-After with a refusal', async () => {

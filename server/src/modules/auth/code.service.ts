@@ -66,8 +66,11 @@ function hashCode(hashSecret: string, { identifier }: CodeScope, code: string): 
   return calculateKeyedHash(hashSecret, `${identifier}:${code}`);
 }
 
-async function createCode({ database, clock, config }: Dependencies, scope: CodeScope): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+async function storeCode(
+  { database, clock, config }: Dependencies,
+  scope: CodeScope,
+  code: string,
+): Promise<void> {
   const key = getCodeKey(config.hashSecret, scope);
   await database.transaction().execute(async (transaction) => {
     const { wrongAttemptCount } = await lockActiveCodes(transaction, key, clock.getNow());
@@ -78,7 +81,6 @@ async function createCode({ database, clock, config }: Dependencies, scope: Code
       expiresAt: addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES),
     });
   });
-  return code;
 }
 
 // Codes bypass the job queue, whose payload would store them in plain text.
@@ -92,6 +94,7 @@ async function deliverCode(
     if (kind === 'email') await dependencies.mailer.sendEmail(buildCodeEmail(identifier, code, purpose));
     else await dependencies.smsGateway.sendSms(buildCodeSms(identifier, code));
   } catch (cause) {
+    await dependencies.rateLimiter.refundQuota(CODES_PER_IDENTIFIER, identifier);
     throw new ApiError('code_delivery_failed', `the ${kind} gateway did not accept the code`, { cause });
   }
 }
@@ -99,7 +102,10 @@ async function deliverCode(
 export async function sendCode(dependencies: Dependencies, scope: CodeScope, ipAddress = ''): Promise<void> {
   await dependencies.rateLimiter.consumeQuota(CODES_PER_IP_ADDRESS, ipAddress);
   await dependencies.rateLimiter.consumeQuota(CODES_PER_IDENTIFIER, scope.identifier);
-  await deliverCode(dependencies, scope, await createCode(dependencies, scope));
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  // Deliver first: a failed delivery is refunded, so it must not add a valid code.
+  await deliverCode(dependencies, scope, code);
+  await storeCode(dependencies, scope, code);
 }
 
 function recordAttempt(
