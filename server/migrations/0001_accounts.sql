@@ -1,6 +1,7 @@
 create type plan as enum ('day', 'monthly');
 create type user_role as enum ('seeker', 'operator');
 create type identity_kind as enum ('email', 'phone');
+create type sign_in_method as enum ('email', 'phone', 'passkey');
 create type code_purpose as enum ('sign_in', 'add_identity', 'admin_sign_in');
 
 create table cities (
@@ -34,6 +35,15 @@ create table identities (
   created_at timestamptz not null
 );
 create index identities_user_index on identities (user_id);
+
+-- Unsent notices. The recipient is a copy, so that removing its identity cannot suppress the notice.
+create table account_notices (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users on delete cascade,
+  recipient text not null,
+  added_method sign_in_method not null
+);
+create index account_notices_user_index on account_notices (user_id);
 
 create table one_time_codes (
   id uuid primary key default gen_random_uuid(),

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { postTurn } from '../support/assistant.js';
 import { requestSignInCode, signInWithCode } from '../support/codes.js';
 import { dumpAllRows } from '../support/databaseDump.js';
 import { createRepliedFixture, getEnquiry, postMessage } from '../support/enquiries.js';
@@ -41,6 +42,7 @@ async function createActiveSeekerFixture() {
     .send({ views: [view] })
     .expect(200);
   await seeker.api.post(`/spaces/${space.id}/reviews`).send({ rating: 4, text: 'Quiet desks.' }).expect(201);
+  await postTurn(seeker, { text: `A cabin for ${PROFILE.company}` }).expect(200);
   return { seeker, enquiry, operator, space };
 }
 

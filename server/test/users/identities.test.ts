@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getWrongCode, readLatestCode, requestSignInCode, signInWithCode } from '../support/codes.js';
+import { dumpAllRows } from '../support/databaseDump.js';
 import { runQueuedJobs } from '../support/jobs.js';
 import { clock, mailer, smsGateway } from '../support/testServer.js';
 import { createTestUser } from '../support/users.js';
@@ -19,6 +20,12 @@ async function getIdentityPath(user, identifier) {
   const response = await user.api.get('/me').expect(200);
   const { id } = response.body.identities.find((identity) => identity.identifier === identifier);
   return `/me/identities/${id}`;
+}
+
+async function replaceEmail(oldEmail, newEmail) {
+  const user = await createTestUser({ email: oldEmail, phone: null });
+  await addIdentity(user, newEmail);
+  await user.api.delete(await getIdentityPath(user, oldEmail)).expect(200);
 }
 
 function listNoticeRecipients() {
@@ -111,6 +118,22 @@ describe('DELETE /me/identities/:id', () => {
 
     const session = await signInWithCode(user.phone);
     expect(session.user.id).not.toBe(user.id);
+  });
+
+  it('still sends a queued notice to the removed identity', async () => {
+    await replaceEmail('meera@example.com', 'work@example.com');
+
+    await runQueuedJobs();
+
+    expect(listNoticeRecipients()).toEqual(['meera@example.com']);
+  });
+
+  it('keeps no copy of the removed identity once its notice is sent', async () => {
+    await replaceEmail('meera@example.com', 'work@example.com');
+
+    await runQueuedJobs();
+
+    expect((await dumpAllRows()).join()).not.toContain('meera@example.com');
   });
 
   it('refuses the last identity', async () => {

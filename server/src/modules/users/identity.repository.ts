@@ -39,14 +39,6 @@ export function listIdentities(database: Database, userId: string): Promise<Iden
     .execute();
 }
 
-export function findIdentity(database: Database, identityId: string): Promise<Identity | undefined> {
-  return database
-    .selectFrom('identities')
-    .select(['id', 'kind', 'identifier'])
-    .where('id', '=', identityId)
-    .executeTakeFirst();
-}
-
 /** Returns the id of the user who holds `identifier`, and blocks other claims until the transaction ends. */
 export async function lockIdentifier(transaction: Database, identifier: string): Promise<string | undefined> {
   await acquireTransactionLock(transaction, `identity:${identifier}`);

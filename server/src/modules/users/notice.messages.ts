@@ -1,7 +1,7 @@
+import type { SignInMethod } from '../../db/schema.js';
 import { renderEmail } from '../../email/renderEmail.js';
 import type { Email } from '../../gateways/mailer.js';
 import type { Sms } from '../../gateways/smsGateway.js';
-import type { SignInMethod } from './user.schemas.js';
 
 const LABEL_BY_METHOD: Record<SignInMethod, string> = {
   email: 'An e-mail address',

@@ -43,9 +43,6 @@ export const profileChangesSchema = z
   })
   .partial();
 
-export const signInMethodSchema = z.enum(['email', 'phone', 'passkey']);
-
 export type ProfileChanges = z.output<typeof profileChangesSchema>;
-export type SignInMethod = z.output<typeof signInMethodSchema>;
 export type Identity = z.output<typeof identitySchema>;
 export type User = z.output<typeof userSchema>;
