@@ -9,7 +9,7 @@ import { fontAssets } from '@/theme/fonts';
 
 async function restoreAppState(environment: AppEnvironment): Promise<void> {
   await initializeApi(environment);
-  await restoreQueryCache(useSessionStore.getState().accountId);
+  await restoreQueryCache(useSessionStore.getState().user?.id ?? null);
 }
 
 /** Loads the fonts and the stored state. It sends no request, so the app also starts offline. */

@@ -2,7 +2,7 @@ import { isAxiosError, type AxiosResponse } from 'axios';
 import { useEffect } from 'react';
 
 import { apiClient } from '@/api/client';
-import { hasErrorCode } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { promptSignIn } from '@/navigation/promptSignIn';
@@ -38,13 +38,23 @@ async function replayAfterSignIn(services: PlatformServices, error: unknown): Pr
   return apiClient.request(request);
 }
 
+/** Keeps a mutation's `onSuccess` from caching the data of an account that has left the phone. */
+function rejectAfterSignOut(response: AxiosResponse): AxiosResponse {
+  const { userId, url } = response.config;
+  if (userId === undefined || userId === useSessionStore.getState().accountId) return response;
+  throw new ApiError({
+    code: 'unauthenticated',
+    message: `User ${userId} signed out before ${url} responded`,
+  });
+}
+
 /** Opens Sign in on a 401 response, and repeats the request once the same account has signed in. */
 export function SessionExpiryListener(): null {
   const services = usePlatformServices();
 
   useEffect(() => {
     const interceptors = apiClient.interceptors.response;
-    const interceptorId = interceptors.use(undefined, (error) => replayAfterSignIn(services, error));
+    const interceptorId = interceptors.use(rejectAfterSignOut, (error) => replayAfterSignIn(services, error));
     return (): void => interceptors.eject(interceptorId);
   }, [services]);
 

@@ -15,12 +15,12 @@ const persister = createAsyncStoragePersister({
 });
 
 /** A stored cache with a different buster is discarded on restore. */
-function getCacheBuster(accountId: string | null): string {
-  return `${CACHE_VERSION}:${accountId ?? 'guest'}`;
+function getCacheBuster(userId: string | null): string {
+  return `${CACHE_VERSION}:${userId ?? 'guest'}`;
 }
 
-export async function restoreQueryCache(accountId: string | null): Promise<void> {
-  const buster = getCacheBuster(accountId);
+export async function restoreQueryCache(userId: string | null): Promise<void> {
+  const buster = getCacheBuster(userId);
   try {
     await persistQueryClientRestore({ queryClient, persister, buster, maxAge: CACHE_MAX_AGE_MS });
   } catch {
@@ -30,11 +30,11 @@ export async function restoreQueryCache(accountId: string | null): Promise<void>
 }
 
 /** Writes the cache to storage after each change, until the returned function is called. */
-export function persistQueryCache(accountId: string | null): () => void {
+export function persistQueryCache(userId: string | null): () => void {
   return persistQueryClientSubscribe({
     queryClient,
     persister,
-    buster: getCacheBuster(accountId),
+    buster: getCacheBuster(userId),
     // The default keeps only successful queries, so a failed offline refetch would erase its data.
     dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
   });
@@ -45,5 +45,12 @@ export async function clearQueryCache(): Promise<void> {
   // Unlike removal, a reset makes mounted screens drop the data that they show.
   void queryClient.resetQueries();
   queryClient.getMutationCache().clear();
+  await persister.removeClient();
+}
+
+/** Removes the queries that no screen shows and refetches the rest, so that an open form stays mounted. */
+export async function pruneQueryCache(): Promise<void> {
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.invalidateQueries();
   await persister.removeClient();
 }

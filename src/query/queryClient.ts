@@ -7,9 +7,9 @@ export const CACHE_MAX_AGE_MS = milliseconds({ days: 7 });
 const STALE_TIME_MS = 30_000;
 const OUTAGE_POLL_INTERVAL_MS = 10_000;
 
-/** True when a query holds cached data because its last refetch got no response from the server. */
+/** True when a query holds cached data because the server was unavailable for its last refetch. */
 export function isServingCacheDuringOutage({ data, error }: QueryState): boolean {
-  return data !== undefined && hasErrorCode(error, 'timeout', 'unreachable');
+  return data !== undefined && hasErrorCode(error, 'timeout', 'unreachable', 'database_unavailable');
 }
 
 // The default `networkMode` pauses while offline, which would show a skeleton or a spinner indefinitely.

@@ -5,6 +5,8 @@ type DehydratedQuery = DehydratedState['queries'][number];
 
 // AsyncStorage on Android cannot read a value larger than 2 MB.
 const MAX_CHARACTER_COUNT = 1_000_000;
+// Without this limit, a few map searches would evict the saved spaces and the threads.
+const MAX_RESOURCE_CHARACTER_COUNT = 400_000;
 
 /** Drops the error of a failed refetch, and marks the data for a refetch after it is restored. */
 function normalizeQuery(query: DehydratedQuery): DehydratedQuery {
@@ -14,20 +16,30 @@ function normalizeQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-/** Serializes the most recently updated queries that fit in `MAX_CHARACTER_COUNT`. */
-export function serializeCache(client: PersistedClient): string {
-  const newestFirst = client.clientState.queries
-    .map(normalizeQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+/** Keeps the most recently updated queries that fit. A query's resource is the first part of its key. */
+function selectQueriesWithinLimits(queries: DehydratedQuery[]): DehydratedQuery[] {
+  const newestFirst = [...queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const selectedQueries: DehydratedQuery[] = [];
+  const lengthByResource = new Map<unknown, number>();
+  let totalLength = 0;
 
-  const queries: DehydratedQuery[] = [];
-  let characterCount = 0;
   for (const query of newestFirst) {
+    const [resource] = query.queryKey;
     const queryLength = JSON.stringify(query).length;
-    if (characterCount + queryLength > MAX_CHARACTER_COUNT) continue;
-    queries.push(query);
-    characterCount += queryLength;
-  }
+    const resourceLength = (lengthByResource.get(resource) ?? 0) + queryLength;
+    if (resourceLength > MAX_RESOURCE_CHARACTER_COUNT) continue;
+    if (totalLength + queryLength > MAX_CHARACTER_COUNT) continue;
 
+    selectedQueries.push(query);
+    lengthByResource.set(resource, resourceLength);
+    totalLength += queryLength;
+  }
+  return selectedQueries;
+}
+
+export function serializeCache(client: PersistedClient): string {
+  const queries = selectQueriesWithinLimits(client.clientState.queries.map(normalizeQuery));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }

@@ -16,7 +16,7 @@ interface SessionState {
   /** Null for a guest, and between a 401 response and the next sign-in. */
   token: string | null;
   user: Schema<'User'> | null;
-  /** The owner of the query cache and the account-scoped stores. It outlives an expired session. */
+  /** The owner of the account-scoped stores. It outlives an expired session. */
   accountId: string | null;
   isRestored: boolean;
 }
@@ -52,16 +52,16 @@ export async function startSession(services: PlatformServices, { token, user }: 
   else void queryClient.invalidateQueries();
 }
 
-/** Removes the account from this phone. The caller revokes the token on the server first. */
+/** Removes the account from this phone. Revoking the token on the server is the caller's job. */
 export async function endSession(services: PlatformServices): Promise<void> {
   useSessionStore.setState({ token: null, user: null, accountId: null });
   await Promise.all([services.secureStorage.removeItem(TOKEN_KEY), clearAccountData(services)]);
 }
 
 /** Keeps `user`, so that signed-in screens stay mounted beneath the sign-in prompt. */
-export async function discardToken({ secureStorage }: PlatformServices): Promise<void> {
+export async function discardToken({ secureStorage, notifications }: PlatformServices): Promise<void> {
   useSessionStore.setState({ token: null });
-  await secureStorage.removeItem(TOKEN_KEY);
+  await Promise.all([secureStorage.removeItem(TOKEN_KEY), notifications.cancelAll()]);
 }
 
 /** Continues as a guest. The account's drafts stay until a different account signs in. */

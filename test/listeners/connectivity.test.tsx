@@ -85,9 +85,12 @@ describe('an offline device', () => {
 });
 
 describe('an unreachable server', () => {
-  it('explains the cached data in the banner', async () => {
+  it.each([
+    ['a dropped connection', (route) => mockApi.dropConnection(route)],
+    ['a database outage', (route) => mockApi.stubError(route, 503, 'database_unavailable')],
+  ])('explains the cached data in the banner after %s', async (_case, failRoute) => {
     cacheStaleCity();
-    mockApi.dropConnection('GET /cities/nearest');
+    failRoute('GET /cities/nearest');
 
     renderCityName();
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
-import { persistQueryCache, restoreQueryCache } from '@/query/persistence';
+import { clearQueryCache, persistQueryCache, restoreQueryCache } from '@/query/persistence';
 import { queryClient } from '@/query/queryClient';
 
 /** Adds a `saved` query, writes the whole cache to storage for account-1, and empties it in memory. */
@@ -12,6 +12,17 @@ async function storeCache() {
   await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('Banyan Works'));
   unsubscribe();
   queryClient.clear();
+}
+
+/** `queryKeys` is ordered oldest first. */
+function cacheLargeQueries(queryKeys) {
+  for (const [index, queryKey] of queryKeys.entries()) {
+    queryClient.setQueryData(queryKey, 'x'.repeat(300_000), { updatedAt: index + 1 });
+  }
+}
+
+function listQueryKeys() {
+  return queryClient.getQueriesData({}).map(([queryKey]) => queryKey);
 }
 
 describe('query cache persistence', () => {
@@ -31,10 +42,10 @@ describe('query cache persistence', () => {
     expect(queryClient.getQueryState(['saved'])?.isInvalidated).toBe(true);
   });
 
-  it.each(['account-2', null])('restores nothing for accountId %p', async (accountId) => {
+  it.each(['account-2', null])('restores nothing for userId %p', async (userId) => {
     await storeCache();
 
-    await restoreQueryCache(accountId);
+    await restoreQueryCache(userId);
 
     expect(queryClient.getQueryData(['saved'])).toBeUndefined();
   });
@@ -65,15 +76,36 @@ describe('query cache persistence', () => {
     expect(queryClient.getQueryState(['cities'])).toMatchObject({ status: 'success', data: ['Pune'] });
   });
 
-  it('evicts the oldest query past the size limit', async () => {
-    queryClient.setQueryData(['older'], 'x'.repeat(600_000), { updatedAt: 1 });
-    queryClient.setQueryData(['newer'], 'x'.repeat(600_000), { updatedAt: 2 });
+  it('evicts the oldest query past the total size limit', async () => {
+    cacheLargeQueries([['cities'], ['enquiries'], ['space'], ['search']]);
     await storeCache();
 
     await restoreQueryCache('account-1');
 
-    const queryKeys = queryClient.getQueriesData({}).map(([queryKey]) => queryKey);
-    expect(queryKeys).toEqual([['saved'], ['newer']]);
+    expect(listQueryKeys()).toEqual([['saved'], ['search'], ['space'], ['enquiries']]);
+  });
+
+  it('keeps older enquiries after many large searches', async () => {
+    cacheLargeQueries([['enquiries'], ['search', 1], ['search', 2], ['search', 3]]);
+    await storeCache();
+
+    await restoreQueryCache('account-1');
+
+    expect(listQueryKeys()).toEqual([['saved'], ['search', 3], ['enquiries']]);
+  });
+
+  it('cancels a throttled write when the cache is cleared', async () => {
+    await storeCache();
+    jest.useFakeTimers();
+    const unsubscribe = persistQueryCache('account-1');
+    queryClient.setQueryData(['enquiries'], ['Is there parking?']);
+    unsubscribe();
+
+    await clearQueryCache();
+    await jest.advanceTimersByTimeAsync(2000);
+
+    jest.useRealTimers();
+    expect(await AsyncStorage.getItem('queryCache')).toBeNull();
   });
 
   it('removes a corrupt cache', async () => {

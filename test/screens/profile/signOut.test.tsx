@@ -1,6 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { updateProfile } from '@/api/user.api';
+
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
@@ -27,6 +29,18 @@ it('clears the displayed notifications', async () => {
   await confirmSignOut();
 
   expect(services.notifications.displayed).toEqual([]);
+});
+
+it('rejects a response that arrives after the sign-out', async () => {
+  mockApi.dropConnection('POST /auth/sign-out');
+  const releaseResponse = mockApi.deferResponse('PATCH /me');
+  await renderScreen('Profile', { user: buildUser() });
+  const pendingUpdate = updateProfile({ name: 'Asha Rao' });
+  await confirmSignOut();
+
+  releaseResponse();
+
+  await act(() => expect(pendingUpdate).rejects.toThrow('signed out before /me responded'));
 });
 
 it('revokes the token of an offline sign-out on reconnect', async () => {
