@@ -41,20 +41,20 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
     },
   });
 
+  // Unmounting during verification would lose the action that follows a success.
+  function changeRecipient(): void {
+    if (!isVerifying) resetStep();
+  }
+
   // Android's back button and the dismiss gesture return to the first step.
-  usePreventRemove(!isVerifying && !isVerified, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') resetStep();
+  usePreventRemove(!isVerified, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') changeRecipient();
     else navigation.dispatch(action);
   });
 
   useEffect(() => {
     if (isVerified) navigation.goBack();
   }, [isVerified, navigation]);
-
-  // Unmounting during verification would leave the screen open after a success.
-  function changeRecipient(): void {
-    if (!isVerifying) resetStep();
-  }
 
   return (
     <AuthLayout title={t('auth.code.title')} footnote={t(`auth.${kind}.codeHint`)} onBack={changeRecipient}>

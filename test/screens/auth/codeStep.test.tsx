@@ -84,6 +84,19 @@ it.each([
   expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('98765 43210');
 });
 
+it('ignores the system back action during verification', async () => {
+  const releaseResponse = mockApi.deferResponse('POST /auth/verify');
+  await renderCodeStep();
+  await enterCode();
+  await screen.findByRole('button', { name: 'Continue', busy: true });
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByText('Enter your code')).toBeVisible();
+  releaseResponse();
+  await waitForRoute('Home');
+});
+
 describe('Resend code', () => {
   const getRealTimeMs = Date.now;
   let clockSpy;
