@@ -10,7 +10,15 @@ import {
   postMessage,
 } from './support/enquiries';
 import { expect, test } from './support/fixtures';
-import { restartOffline, restartWithoutServer, restoreConnection, waitUntilStored } from './support/offline';
+import {
+  blockSockets,
+  restartOffline,
+  restartWithCorruptCache,
+  restartWithoutServer,
+  restoreConnection,
+  setVisibility,
+  waitUntilStored,
+} from './support/offline';
 import type { TestApi } from './support/TestApi';
 
 const OFFLINE_BANNER = 'You’re offline. Showing what you last loaded.';
@@ -80,19 +88,32 @@ test.describe('after an offline cold start', () => {
     await clickTab(page, 'Enquiries');
     await expect(page.getByTestId('enquiry-card')).toContainText(enquiry.space.name);
   });
+});
 
-  test('reconnecting replaces the cached enquiries with current ones', async ({ page, api }) => {
+test.describe('a reply that was sent while the phone was offline', () => {
+  test.beforeEach(async ({ page, api }) => {
     const enquiry = await cacheEnquiryList(page, api);
+    // A connected socket would announce the reply.
+    await blockSockets(page);
     await restartOffline(page, api);
     await clickTab(page, 'Enquiries');
     await postMessage(api, await api.signInAsSeeded('operator'), enquiry.id, 'Yes, two slots.');
     await expect(page.getByTestId('enquiry-card')).toContainText('Sent');
-
-    await restoreConnection(page);
-
-    await expect(page.getByTestId('enquiry-card')).toContainText('Replied');
-    await expect(getBanner(page)).toBeHidden();
   });
+
+  for (const [appState, visibilityState] of [
+    ['foreground', 'visible'],
+    ['background', 'hidden'],
+  ] as const) {
+    test(`replaces the cached status on reconnecting in the ${appState}`, async ({ page }) => {
+      await setVisibility(page, visibilityState);
+
+      await restoreConnection(page);
+
+      await expect(page.getByTestId('enquiry-card')).toContainText('Replied');
+      await expect(getBanner(page)).toBeHidden();
+    });
+  }
 });
 
 test.describe('when the server is unreachable', () => {
@@ -113,5 +134,28 @@ test.describe('when the server is unreachable', () => {
     await page.unrouteAll();
 
     await expect(getBanner(page)).toBeHidden();
+  });
+});
+
+test.describe('a corrupt cache', () => {
+  test.beforeEach(({ page, api }) => cacheEnquiryList(page, api));
+
+  test('is dropped at launch when it is not JSON', async ({ page }) => {
+    await restartWithCorruptCache(page, { text: '}', replacement: '' });
+
+    await clickTab(page, 'Enquiries');
+
+    await expect(page.getByTestId('enquiry-card')).toContainText('Sent');
+  });
+
+  test('is dropped after its data crashes a screen', async ({ page }) => {
+    await restartWithCorruptCache(page, { text: '"space":{', replacement: '"unknownField":{' });
+    await clickTab(page, 'Enquiries');
+    await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+
+    await clickButton(page, 'Try again');
+
+    await clickTab(page, 'Enquiries');
+    await expect(page.getByTestId('enquiry-card')).toContainText('Sent');
   });
 });
