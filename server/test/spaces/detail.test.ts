@@ -125,4 +125,15 @@ describe('GET /space-summaries', () => {
 
     expect(response.body.items.map((space) => space.name)).toEqual(['Paused', 'Live']);
   });
+
+  it.each([
+    ['the lowest total from budgetMinInr up', 50_000, 56_000],
+    ['the lowest total when none reaches budgetMinInr', 90_000, 48_000],
+  ])('matches %s', async (_description, budgetMinInr, expectedTotalInr) => {
+    const space = await createTestSpace({ planOptions: [{ priceInr: 8000 }, buildOffice(8, 56_000)] });
+
+    const response = await guest.get('/space-summaries').query({ ids: space.id, teamSize: 6, budgetMinInr });
+
+    expect(response.body.items[0].matchedOption.teamTotalInr).toBe(expectedTotalInr);
+  });
 });

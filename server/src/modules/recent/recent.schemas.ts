@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { idSchema, planSchema, timestampSchema } from '../../http/common.schemas.js';
 import { instantSchema } from '../../http/timeCursor.js';
 import { cityIdSchema, localityNameSchema } from '../cities/city.schemas.js';
-import { budgetSchema, minRatingSchema, searchSortSchema } from '../search/search.schemas.js';
+import { minRatingSchema, searchSortSchema } from '../search/search.schemas.js';
 import {
   amenitySchema,
+  budgetSchema,
   spaceSummarySchema,
   spaceTypeSchema,
   teamSizeSchema,

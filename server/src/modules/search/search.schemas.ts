@@ -11,15 +11,15 @@ import { createQueryNumberSchema } from '../../http/queryNumber.js';
 import { cityIdSchema, latitudeSchema, localityNameSchema, longitudeSchema } from '../cities/city.schemas.js';
 import {
   amenitySchema,
+  budgetSchema,
   spaceSummarySchema,
   spaceTypeSchema,
   summaryContextSchema,
 } from '../spaces/space.schemas.js';
 
 const MAX_PIN_COUNT = 200;
-const MAX_BUDGET_INR = 1_000_000_000;
 
-export const budgetSchema = z.int().min(0).max(MAX_BUDGET_INR);
+export { budgetSchema };
 export const minRatingSchema = z.number().min(0).max(5);
 export const searchSortSchema = z
   .enum(['relevance', 'price', 'rating', 'distance'])
@@ -52,7 +52,6 @@ export const searchQuerySchema = summaryContextSchema
     localities: createCommaListSchema(localityNameSchema).optional(),
     types: createCommaListSchema(spaceTypeSchema).optional(),
     amenities: createCommaListSchema(amenitySchema).optional(),
-    budgetMinInr: createQueryNumberSchema(budgetSchema).optional(),
     budgetMaxInr: createQueryNumberSchema(budgetSchema).optional(),
     minRating: createQueryNumberSchema(minRatingSchema).optional(),
     sort: searchSortSchema.default('relevance'),
@@ -64,7 +63,7 @@ export const searchQuerySchema = summaryContextSchema
     path: ['limit'],
     error: `must be at most ${MAX_PAGE_SIZE} without bounds`,
   })
-  .refine(({ budgetMinInr = 0, budgetMaxInr = MAX_BUDGET_INR }) => budgetMinInr <= budgetMaxInr, {
+  .refine(({ budgetMinInr = 0, budgetMaxInr = Infinity }) => budgetMinInr <= budgetMaxInr, {
     path: ['budgetMinInr'],
     error: 'must not exceed budgetMaxInr',
   });

@@ -36,7 +36,7 @@ function buildPriceColumns(teamSize?: number): RawBuilder<unknown> {
 
 /**
  * The matched option of the enclosing query's `spaces` row, as a record: the lowest team total from
- * `budgetMinInr` up, or else the largest office. A maximum budget never changes this choice.
+ * `budgetMinInr` up, else the lowest below it, else the largest office. A maximum never changes this choice.
  */
 export function buildMatchedOption({
   plan,
@@ -48,8 +48,9 @@ export function buildMatchedOption({
       select id as "planOptionId", ${buildPriceColumns(teamSize)}
       from plan_options
       where space_id = spaces.id and plan = ${plan} and not is_archived
-        and coalesce(${buildTeamTotal(teamSize)}, 0) >= ${budgetMinInr}
-      order by "teamTotalInr" nulls last, seats desc, price_inr, gst_included desc, id
+      order by
+        ${buildTeamTotal(teamSize)} < ${budgetMinInr} nulls last,
+        "teamTotalInr" nulls last, seats desc, price_inr, gst_included desc, id
       limit 1
     ) as matched_option
   )`;

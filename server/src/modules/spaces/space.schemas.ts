@@ -5,6 +5,7 @@ import { createQueryNumberSchema } from '../../http/queryNumber.js';
 import { latitudeSchema, longitudeSchema } from '../cities/city.schemas.js';
 
 export const MAX_TEAM_SIZE = 500;
+const MAX_BUDGET_INR = 1_000_000_000;
 
 export const spaceTypeSchema = z
   .enum(['coworking', 'hot_desk', 'private_office', 'managed_office', 'virtual_office'])
@@ -34,12 +35,14 @@ export const amenitySchema = z
   .meta({ id: 'Amenity' });
 
 export const teamSizeSchema = z.int().min(1).max(MAX_TEAM_SIZE);
+export const budgetSchema = z.int().min(0).max(MAX_BUDGET_INR);
 export const durationSchema = z.int().min(1).describe('Days or months, according to the plan');
 
 /** What a summary's price and distance depend on. `lat` and `lon` are the device's position. */
 export const summaryContextSchema = z.object({
   plan: planSchema.default('monthly'),
   teamSize: createQueryNumberSchema(teamSizeSchema).optional(),
+  budgetMinInr: createQueryNumberSchema(budgetSchema).optional(),
   lat: latitudeSchema.optional(),
   lon: longitudeSchema.optional(),
 });
