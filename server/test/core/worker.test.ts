@@ -12,12 +12,13 @@ async function dropConnectionDuringJobCompletion() {
     execute function drop_connection();
   `);
   await createEnquiryFixture();
-  await expect.poll(() => logLines.join()).toContain('Failed to complete jobs');
+  await expect.poll(() => logLines.join()).toContain('unhandled rejection');
   await pool.query('drop function drop_connection cascade');
 }
 
 it('runs later jobs after a connection drops while a job completes', async () => {
-  onTestFinished(startWorker(pool, dependencies).stop);
+  const worker = await startWorker(pool, dependencies);
+  onTestFinished(() => worker.stop());
   await dropConnectionDuringJobCompletion();
 
   const { enquiry } = await createEnquiryFixture();
