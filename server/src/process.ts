@@ -9,8 +9,8 @@ function describeError(error: unknown): string {
 /** Runs an entry point. A failure prints its message, without a stack trace, and exits with status 1. */
 export function runEntryPoint(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
-    console.error(describeError(error));
-    process.exit(1);
+    // Exiting before the write completes would truncate a long message on a pipe.
+    process.stderr.write(`${describeError(error)}\n`, () => process.exit(1));
   });
 }
 

@@ -34,6 +34,9 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Longer than the 60 seconds that proxies use, so that a proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 /** Starts HTTP and Socket.IO, without the job worker. */
 export async function startApiServer(options: ServerOptions): Promise<RunningServer> {
   const { config, clock, logger, gateways } = options;
@@ -55,6 +58,7 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
   };
 
   const httpServer = createServer(createApp(dependencies, options.createEntryPointHandler?.(dependencies)));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
 
@@ -63,6 +67,8 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
     pool,
     dependencies,
     async stop(): Promise<void> {
+      // A connection that is busy now would otherwise stay open after its response and delay the exit.
+      httpServer.keepAliveTimeout = 1;
       // Closing Socket.IO also closes the HTTP server that it is attached to.
       await socketServer.close();
       await pool.end();
@@ -73,7 +79,7 @@ export async function startApiServer(options: ServerOptions): Promise<RunningSer
 /** Starts one whole instance: the API and the job worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const apiServer = await startApiServer(options);
-  const worker = startWorker(apiServer.pool, apiServer.dependencies);
+  const worker = await startWorker(apiServer.pool, apiServer.dependencies);
   return {
     ...apiServer,
     async stop(): Promise<void> {
