@@ -97,6 +97,16 @@ async function visitReviews({ page, reportState }: StateVisitor) {
   await reportState('reviews', 'Review hidden.');
 }
 
+async function visitDraftApproval({ page, api, reportState }: StateVisitor) {
+  await executeSql(api.databaseUrl, "update spaces set status = 'draft' where city_id = 'pune'");
+  await page.goto(`${api.url}/admin/listings?status=draft&cityId=pune`);
+  await reportState('drafts', 'drafts ready to go live');
+  await page.getByRole('button', { name: /^Approve \d+ drafts$/ }).click();
+  await reportState('drafts-confirmation', 'Every ready draft in this list');
+  await clickButton(page, 'Approve');
+  await reportState('drafts-approved', 'The ready drafts are live.');
+}
+
 async function visitEmptyLists({ page, api, reportState }: StateVisitor) {
   await executeSql(api.databaseUrl, 'truncate users, spaces cascade');
   for (const section of ['listings', 'operators', 'reviews']) {
@@ -119,6 +129,7 @@ const VISIT_STEPS = [
   visitDraft,
   visitLiveListing,
   visitReviews,
+  visitDraftApproval,
   visitEmptyLists,
   visitErrors,
 ];

@@ -52,6 +52,10 @@
 
 .review-row {
   grid-template-columns: 1fr 2.4fr 104px;
+
+  time {
+    white-space: nowrap;
+  }
 }
 
 .review-body p {

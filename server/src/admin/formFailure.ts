@@ -17,6 +17,8 @@ const MESSAGE_BY_RULE: Record<ListingRule, string> = {
   last_photo: 'A live listing needs a photo. Add another one first, or pause the listing.',
   last_option: 'A live listing needs a plan option. Add another one first, or pause the listing.',
   listing_code_taken: 'That operator has another listing with this listing code. Change the code first.',
+  unconfirmed_drafts:
+    'More drafts became ready after you opened the list, so none was approved. Check it again.',
 };
 
 const CODE_FIELD_ERRORS: Partial<Record<ErrorCode, string>> = {

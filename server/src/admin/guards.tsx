@@ -13,8 +13,8 @@ const SAFE_METHODS = ['GET', 'HEAD'];
 export function requireSameOrigin(publicBaseUrl: string): RequestHandler {
   return (request, response, next) => {
     const ownOrigins = [publicBaseUrl, `${request.protocol}://${request.host}`];
-    if (SAFE_METHODS.includes(request.method) || ownOrigins.includes(request.get('Origin') ?? ''))
-      return next();
+    const isSameOrigin = ownOrigins.includes(request.get('Origin') ?? '');
+    if (isSameOrigin || SAFE_METHODS.includes(request.method)) return next();
     sendPage(response.status(403), <ErrorPage kind="crossSite" />);
   };
 }

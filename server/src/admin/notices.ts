@@ -7,6 +7,7 @@ const NOTICES = {
   listingCreated: 'Draft saved.',
   listingUpdated: 'Details saved.',
   listingPublished: 'The listing is live. Seekers can find it in the app.',
+  draftsApproved: 'The ready drafts are live. Seekers can find them in the app.',
   listingPaused: 'The listing is paused.',
   operatorAssigned: 'Operator assigned. Enquiries about this listing now go to them.',
   optionSaved: 'Plan option saved.',

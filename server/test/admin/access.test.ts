@@ -57,7 +57,7 @@ describe('authentication', () => {
 });
 
 describe('cross-site requests', () => {
-  it.each(['/sign-in', '/sign-in/code', '/sign-out', '/operators/new', '/listings/new'])(
+  it.each(['/sign-in', '/sign-in/code', '/sign-out', '/operators/new', '/listings/new', '/listings/approve'])(
     'refuses a form sent to %s from another origin',
     async (path) => {
       const admin = await signInAsAdmin();

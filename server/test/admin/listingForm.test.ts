@@ -23,13 +23,37 @@ beforeEach(async () => {
   admin = await signInAsAdmin();
 });
 
+function listStoredSpaces() {
+  return database.selectFrom('spaces').selectAll().execute();
+}
+
 describe('new listing', () => {
   it('is stored as a draft with normalised values', async () => {
     await postForm(admin, '/listings/new', { ...LISTING_FORM, status: 'live' }).expect(303);
 
-    expect(await database.selectFrom('spaces').selectAll().execute()).toMatchObject([
+    expect(await listStoredSpaces()).toMatchObject([
       { name: 'Monsoon Desk', status: 'draft', listingCode: 'BLR-01', lat: 12.9116, capacityMax: 40 },
     ]);
+  });
+
+  it.each([{ listingCode: '' }, { amenities: ['wifi', 'parking'] }])(
+    'is created once by two submissions with %j',
+    async (overrides) => {
+      const submitForm = () =>
+        postForm(admin, '/listings/new', { ...LISTING_FORM, ...overrides }).expect(303);
+
+      await Promise.all([submitForm(), submitForm()]);
+
+      expect(await listStoredSpaces()).toHaveLength(1);
+    },
+  );
+
+  it('is created beside a draft that differs in one field', async () => {
+    await postForm(admin, '/listings/new', LISTING_FORM);
+
+    await postForm(admin, '/listings/new', { ...LISTING_FORM, type: 'private_office' });
+
+    expect(await listStoredSpaces()).toHaveLength(2);
   });
 
   it.each([

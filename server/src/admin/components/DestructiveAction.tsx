@@ -1,6 +1,8 @@
 import type { ComponentChildren, VNode } from 'preact';
 import { useId } from 'preact/hooks';
 
+import { ConfirmationPopover } from './ConfirmationPopover.js';
+
 interface DestructiveActionProps {
   label: string;
   /** What the action applies to, which tells repeated buttons apart. */
@@ -11,7 +13,6 @@ interface DestructiveActionProps {
   children?: ComponentChildren;
 }
 
-/** A button that asks for confirmation in a native popover, which needs no script. */
 export function DestructiveAction({
   label,
   targetName,
@@ -26,19 +27,16 @@ export function DestructiveAction({
       <button class="button quiet destructive" type="button" popovertarget={popoverId} aria-label={title}>
         {label}
       </button>
-      <dialog id={popoverId} popover="auto" aria-label={title}>
-        <form class="stack" method="post" action={action}>
-          <h2>{title}?</h2>
-          <p class="muted">{consequence}</p>
-          {children}
-          <div class="form-actions">
-            <button class="button primary destructive">{label}</button>
-            <button class="button" type="button" popovertarget={popoverId} autofocus>
-              Keep it
-            </button>
-          </div>
-        </form>
-      </dialog>
+      <ConfirmationPopover
+        id={popoverId}
+        title={title}
+        consequence={consequence}
+        action={action}
+        cancelLabel="Keep it"
+      >
+        {children}
+        <button class="button primary destructive">{label}</button>
+      </ConfirmationPopover>
     </>
   );
 }

@@ -50,12 +50,10 @@ export function PagedList<Item>({ path, filter, page, renderItem, emptyState }: 
 
   const isFiltered = Object.entries(filter).some(([name, value]) => name !== 'page' && value);
   if (!isFiltered) return emptyState;
+  const text = filter.query
+    ? 'Check the spelling, or look again with fewer filters.'
+    : 'There is nothing under these filters right now.';
   return (
-    <EmptyState
-      icon="search"
-      title="Nothing matches"
-      text="Check the spelling, or look again with fewer filters."
-      link={{ label: 'Reset filters', path }}
-    />
+    <EmptyState icon="search" title="Nothing matches" text={text} link={{ label: 'Reset filters', path }} />
   );
 }

@@ -18,6 +18,7 @@ import { Layout } from '../components/Layout.js';
 import { PagedList } from '../components/PagedList.js';
 import { PageHeading } from '../components/PageHeading.js';
 import { getListingPath, LISTINGS_PATH } from '../paths.js';
+import { DraftApprovalCard } from './DraftApprovalCard.js';
 import { buildCityChoices, STATUS_BADGES } from './listingLabels.js';
 import { Rating } from './Rating.js';
 import { Thumbnail } from './Thumbnail.js';
@@ -28,6 +29,8 @@ interface ListingListPageProps {
   cities: readonly CityRow[];
   /** The operator that `filter.operatorId` names. */
   operator?: OperatorProfile;
+  /** Zero outside the Draft tab. */
+  readyDraftCount: number;
 }
 
 function ListingItem({ listing }: { listing: ListingRow }): VNode {
@@ -54,7 +57,13 @@ function ListingItem({ listing }: { listing: ListingRow }): VNode {
   );
 }
 
-export function ListingListPage({ filter, result, cities, operator }: ListingListPageProps): VNode {
+export function ListingListPage({
+  filter,
+  result,
+  cities,
+  operator,
+  readyDraftCount,
+}: ListingListPageProps): VNode {
   const location = { path: LISTINGS_PATH, filter };
   const { countByStatus } = result;
   const tabs = [
@@ -95,6 +104,7 @@ export function ListingListPage({ filter, result, cities, operator }: ListingLis
           )}
         </SearchForm>
       </div>
+      {readyDraftCount > 0 && <DraftApprovalCard filter={filter} readyDraftCount={readyDraftCount} />}
       <PagedList
         {...location}
         page={result}

@@ -1,11 +1,7 @@
 import type { VNode } from 'preact';
 
 import type { Listing } from '../../modules/listings/listing.repository.js';
-import {
-  listUnmetRequirements,
-  LIVE_REQUIREMENTS,
-  type LiveRequirement,
-} from '../../modules/listings/listingRules.js';
+import { LIVE_REQUIREMENTS, type LiveRequirement } from '../../modules/listings/listingRules.js';
 import { Icon } from '../components/Icon.js';
 import { getListingPath } from '../paths.js';
 
@@ -25,7 +21,7 @@ function ChecklistItem({ requirement, isMet }: { requirement: LiveRequirement; i
 }
 
 export function PublishCard({ listing }: { listing: Listing }): VNode {
-  const unmetRequirements = listUnmetRequirements(listing);
+  const { unmetRequirements } = listing;
   const isReady = unmetRequirements.length === 0;
   const isDraft = listing.status === 'draft';
   return (

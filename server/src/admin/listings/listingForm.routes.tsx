@@ -8,14 +8,10 @@ import type { CityRow } from '../../modules/cities/city.schemas.js';
 import {
   createCitySchema,
   listingCodeSchema,
+  type ListingDetails,
   listingFieldsSchema,
 } from '../../modules/listings/listing.schemas.js';
-import {
-  createListing,
-  getListing,
-  type ListingDetails,
-  updateListing,
-} from '../../modules/listings/listing.service.js';
+import { createListing, getListing, updateListing } from '../../modules/listings/listing.service.js';
 import { getListingPath } from '../paths.js';
 import { getPathId } from '../requests.js';
 import { handleForm, redirectWithNotice, sendPage } from '../responses.js';

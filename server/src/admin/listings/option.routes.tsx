@@ -43,12 +43,8 @@ export function createOptionRouter({ database }: Dependencies): Router {
     const { optionId } = request.params;
     const formPage = <OptionFormPage listing={listing} optionId={optionId} values={request.body} />;
     await handleForm(response, formPage, async () => {
-      await updateOption(
-        database,
-        listing.id,
-        optionId,
-        parseInput(optionFieldsSchema, request.body, 'body'),
-      );
+      const fields = parseInput(optionFieldsSchema, request.body, 'body');
+      await updateOption(database, listing.id, optionId, fields);
       redirectWithNotice(response, getListingPath(listing.id), 'optionSaved');
     });
   });

@@ -32,6 +32,7 @@ interface ReviewListPageProps {
 function ReviewItem({ review, filter }: { review: ModerationRow; filter: ReviewFilter }): VNode {
   const isHidden = review.status === 'hidden';
   const authorName = review.userId ? review.authorName || 'Unnamed seeker' : 'Deleted user';
+  const reviewDate = getIndiaDate(review.createdAt);
   return (
     <li class="review-row">
       <div>
@@ -39,7 +40,7 @@ function ReviewItem({ review, filter }: { review: ModerationRow; filter: ReviewF
           {review.spaceName}
         </a>
         <p class="caption">
-          {authorName} · {formatDate(getIndiaDate(review.createdAt))}
+          {authorName} · <time datetime={reviewDate}>{formatDate(reviewDate)}</time>
         </p>
       </div>
       <div class="review-body">

@@ -2,6 +2,8 @@ import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { PlanOptions, Spaces } from '../../db/schema.js';
+import type { ListingDetails } from './listing.schemas.js';
+import type { LiveRequirement } from './listingRules.js';
 
 export interface ListingOption extends Selectable<PlanOptions> {
   isPerSeat: boolean;
@@ -11,7 +13,15 @@ export interface ListingOption extends Selectable<PlanOptions> {
 export interface Listing extends Selectable<Spaces> {
   cityName: string;
   options: ListingOption[];
+  unmetRequirements: LiveRequirement[];
 }
+
+/** What the enclosing query's `spaces` row lacks to go live. */
+export const unmetRequirements = sql<LiveRequirement[]>`array_remove(array[
+  case when operator_id is null then 'operator' end,
+  case when cardinality(photos) = 0 then 'photo' end,
+  case when not exists (select from plan_options where space_id = spaces.id and not is_archived) then 'option' end
+], null)`;
 
 function listOptions(database: Database, listingId: string): Promise<ListingOption[]> {
   return database
@@ -32,10 +42,25 @@ export async function findListing(database: Database, listingId: string): Promis
     .selectFrom('spaces')
     .innerJoin('cities', 'cities.id', 'spaces.cityId')
     .selectAll('spaces')
-    .select('cities.name as cityName')
+    .select(['cities.name as cityName', unmetRequirements.as('unmetRequirements')])
     .where('spaces.id', '=', listingId)
     .executeTakeFirst();
   return space && { ...space, options: await listOptions(database, listingId) };
+}
+
+/** Returns the id of a draft that has exactly `details` and no operator. */
+export async function findIdenticalDraftId(
+  database: Database,
+  details: ListingDetails,
+): Promise<string | undefined> {
+  const draft = await database
+    .selectFrom('spaces')
+    .select('id')
+    .where((eb) =>
+      eb.and({ ...details, amenities: eb.val(details.amenities), status: 'draft', operatorId: null }),
+    )
+    .executeTakeFirst();
+  return draft?.id;
 }
 
 /** Returns the id of the new draft. */

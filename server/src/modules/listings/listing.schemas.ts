@@ -37,6 +37,26 @@ const typedAmenitySchema = createChoiceSchema(amenitySchema.options, AMENITY_LAB
   cafeteria: ['Cafe', 'Canteen'],
 });
 
+const gstIncludedSchema = z.stringbool({
+  truthy: ['yes', 'y', 'true', '1', 'included', 'inclusive', 'incl', 'incl.', 'gst included'],
+  falsy: [
+    'no',
+    'n',
+    'false',
+    '0',
+    'excluded',
+    'exclusive',
+    'excl',
+    'excl.',
+    'not included',
+    'extra',
+    'gst extra',
+    '+gst',
+    '+ gst',
+  ],
+  error: 'must be yes or no',
+});
+
 /** Upper case, so that "blr-01" and "BLR-01" are one listing. It may be empty. */
 export const listingCodeSchema = createLineSchema(50).transform((code) => code.toUpperCase());
 
@@ -58,8 +78,8 @@ export const listingFieldsSchema = z.object({
   }),
   locality: createRequiredLineSchema(100).pipe(localityNameSchema),
   addressLine: createRequiredLineSchema(200),
-  lat: createDegreesSchema('N', 6, 38),
-  lon: createDegreesSchema('E', 68, 98),
+  lat: createDegreesSchema({ hemisphere: 'N', min: 6, max: 38, example: 12.9719 }),
+  lon: createDegreesSchema({ hemisphere: 'E', min: 68, max: 98, example: 77.6412 }),
   capacityMax: createCountSchema(MAX_SEAT_COUNT),
   hours: createRequiredLineSchema(100),
   // A fixed order without repeats makes equal sets compare equal.
@@ -76,28 +96,13 @@ export const optionFieldsSchema = z.object({
   label: createRequiredLineSchema(100),
   seats: createCountSchema(MAX_SEAT_COUNT),
   priceInr: createAmountSchema(MAX_PRICE_INR),
-  gstIncluded: createRequiredLineSchema().pipe(
-    z.stringbool({
-      truthy: ['yes', 'y', 'true', '1', 'included', 'inclusive', 'incl', 'incl.', 'gst included'],
-      falsy: [
-        'no',
-        'n',
-        'false',
-        '0',
-        'excluded',
-        'exclusive',
-        'excl',
-        'excl.',
-        'not included',
-        'extra',
-        'gst extra',
-        '+gst',
-        '+ gst',
-      ],
-      error: 'must be yes or no',
-    }),
-  ),
+  gstIncluded: createRequiredLineSchema().pipe(gstIncludedSchema),
 });
 
 export type ListingFields = z.output<typeof listingFieldsSchema>;
 export type OptionFields = z.output<typeof optionFieldsSchema>;
+
+export interface ListingDetails extends ListingFields {
+  cityId: string;
+  listingCode: string | null;
+}

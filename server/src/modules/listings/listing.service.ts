@@ -1,19 +1,21 @@
 import { isConstraintViolation } from '../../db/constraints.js';
 import type { Database } from '../../db/database.js';
+import { acquireTransactionLock } from '../../db/locks.js';
 import { createNotFoundError, createValidationError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
 import { getCityById } from '../cities/city.service.js';
 import { isNearCity, MAX_CITY_DISTANCE_KM } from '../cities/proximity.js';
 import { lockSpace } from '../reviews/review.repository.js';
 import { lockUserRow } from '../users/user.repository.js';
-import { findListing, insertListing, type Listing, updateListingRow } from './listing.repository.js';
-import type { ListingFields } from './listing.schemas.js';
-import { ListingRuleError, listUnmetRequirements } from './listingRules.js';
-
-export interface ListingDetails extends ListingFields {
-  cityId: string;
-  listingCode: string | null;
-}
+import {
+  findIdenticalDraftId,
+  findListing,
+  insertListing,
+  type Listing,
+  updateListingRow,
+} from './listing.repository.js';
+import type { ListingDetails } from './listing.schemas.js';
+import { ListingRuleError } from './listingRules.js';
 
 const LISTING_CODE_CONSTRAINT = 'spaces_operator_id_listing_code_key';
 
@@ -43,10 +45,14 @@ async function assertPositionIsNearCity(database: Database, details: ListingDeta
   });
 }
 
-/** Returns the id of the new draft. */
+/** Returns the draft's id. A form that is submitted twice creates one draft. */
 export async function createListing(database: Database, details: ListingDetails): Promise<string> {
   await assertPositionIsNearCity(database, details);
-  return insertListing(database, details);
+  return database.transaction().execute(async (transaction) => {
+    await acquireTransactionLock(transaction, 'listing-creation');
+    const identicalDraftId = await findIdenticalDraftId(transaction, details);
+    return identicalDraftId ?? insertListing(transaction, details);
+  });
 }
 
 export async function updateListing(
@@ -66,8 +72,7 @@ export async function updateListing(
 /** Approves a draft or resumes a paused listing. */
 export function publishListing(database: Database, listingId: string): Promise<void> {
   return changeListing(database, listingId, async (transaction, listing) => {
-    if (listUnmetRequirements(listing).length > 0)
-      throw new ListingRuleError('listing_incomplete', listingId);
+    if (listing.unmetRequirements.length > 0) throw new ListingRuleError('listing_incomplete');
     await updateListingRow(transaction, listingId, { status: 'live' });
   });
 }
@@ -75,7 +80,7 @@ export function publishListing(database: Database, listingId: string): Promise<v
 export function pauseListing(database: Database, listingId: string): Promise<void> {
   return changeListing(database, listingId, async (transaction, listing) => {
     // A paused space opens by its link, so pausing a draft would expose it without approval.
-    if (listing.status === 'draft') throw new ListingRuleError('listing_not_approved', listingId);
+    if (listing.status === 'draft') throw new ListingRuleError('listing_not_approved');
     await updateListingRow(transaction, listingId, { status: 'paused' });
   });
 }
@@ -95,6 +100,6 @@ export async function assignOperator(
     });
   } catch (error) {
     if (!isConstraintViolation(error, LISTING_CODE_CONSTRAINT)) throw error;
-    throw new ListingRuleError('listing_code_taken', listingId);
+    throw new ListingRuleError('listing_code_taken');
   }
 }

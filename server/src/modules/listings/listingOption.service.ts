@@ -39,7 +39,7 @@ export function archiveOption(database: Database, listingId: string, optionId: s
   return changeListing(database, listingId, async (transaction, listing) => {
     const option = getOption(listing, optionId);
     if (listing.status === 'live' && listing.options.length === 1) {
-      throw new ListingRuleError('last_option', listingId);
+      throw new ListingRuleError('last_option');
     }
     await updateOptionRow(transaction, option.id, { isArchived: true });
   });

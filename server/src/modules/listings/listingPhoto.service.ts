@@ -49,7 +49,7 @@ export async function addPhotos(
 export function removePhoto(database: Database, listingId: string, photoUrl: string): Promise<void> {
   return changeListing(database, listingId, async (transaction, listing) => {
     const photos = without(listing.photos, photoUrl);
-    if (listing.status === 'live' && photos.length === 0) throw new ListingRuleError('last_photo', listingId);
+    if (listing.status === 'live' && photos.length === 0) throw new ListingRuleError('last_photo');
     await updateListingRow(transaction, listingId, { photos });
   });
 }

@@ -25,7 +25,7 @@ export interface ListingSearchResult extends NumberedPage<ListingRow> {
   countByStatus: Record<SpaceStatus, number>;
 }
 
-function selectMatchesOfAnyStatus(
+export function selectMatchesOfAnyStatus(
   database: Database,
   filter: ListingFilter,
 ): SelectQueryBuilder<DB, 'spaces', object> {

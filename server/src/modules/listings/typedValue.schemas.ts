@@ -45,16 +45,24 @@ export function createAmountSchema(maxAmountInr: number): z.ZodType<number, stri
     .pipe(createWholeNumberSchema(maxAmountInr, 'must be one amount in whole rupees, such as ₹8,500'));
 }
 
+interface CoordinateAxis {
+  hemisphere: 'N' | 'E';
+  min: number;
+  max: number;
+  example: number;
+}
+
 /** Reads decimal degrees, such as "12.9716" and "12.9716° N". */
-export function createDegreesSchema(
-  hemisphere: 'N' | 'E',
-  min: number,
-  max: number,
-): z.ZodType<number, string> {
+export function createDegreesSchema({
+  hemisphere,
+  min,
+  max,
+  example,
+}: CoordinateAxis): z.ZodType<number, string> {
   const rangeMessage = `must be inside India, from ${min} to ${max}`;
   const pattern = new RegExp(`^[+-]?\\d+([.,]\\d+)? ?°? ?${hemisphere}?$`, 'i');
   return createRequiredLineSchema()
-    .pipe(z.string().regex(pattern, `must be in decimal degrees, such as ${min + 6}.5946`))
+    .pipe(z.string().regex(pattern, `must be in decimal degrees, such as ${example}`))
     .transform((text) => Number.parseFloat(text.replace(',', '.')))
     .pipe(z.number().min(min, rangeMessage).max(max, rangeMessage));
 }
