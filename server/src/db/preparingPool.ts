@@ -1,12 +1,14 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type { Pool, PoolClient } from 'pg';
+import { DatabaseError, type Pool, type PoolClient } from 'pg';
 
 // A list of variable length gives a statement many texts, and each one takes memory in PostgreSQL.
 const MAX_STATEMENTS_PER_CONNECTION = 200;
+// Every run of a prepared statement raises this once a migration has changed its result columns.
+const STALE_STATEMENT_ERROR_CODE = '0A000';
 
 function createPreparingClient(client: PoolClient): PostgresPoolClient {
   const statementNameByText = new Map<string, string>();
-  let hasFailed = false;
+  let hasStaleStatement = false;
 
   async function query(text: string, values: unknown[]): Promise<unknown> {
     // Without parameters, a text may hold several statements, which cannot be prepared.
@@ -17,8 +19,8 @@ function createPreparingClient(client: PoolClient): PostgresPoolClient {
     try {
       return await client.query({ name, text, values });
     } catch (error) {
-      // A prepared statement fails for good once a migration changes its result columns.
-      hasFailed = true;
+      if (error instanceof DatabaseError && error.code === STALE_STATEMENT_ERROR_CODE)
+        hasStaleStatement = true;
       throw error;
     }
   }
@@ -27,7 +29,9 @@ function createPreparingClient(client: PoolClient): PostgresPoolClient {
     // The other overload takes a cursor, which Kysely uses only for streaming.
     query: query as PostgresPoolClient['query'],
     release: (isBroken) =>
-      client.release(isBroken || hasFailed || statementNameByText.size > MAX_STATEMENTS_PER_CONNECTION),
+      client.release(
+        isBroken || hasStaleStatement || statementNameByText.size > MAX_STATEMENTS_PER_CONNECTION,
+      ),
   };
 }
 

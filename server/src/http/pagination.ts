@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createQueryNumberSchema } from './queryNumber.js';
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -9,7 +11,9 @@ export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 const MAX_CURSOR_LENGTH = 500;
 
-export const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+export const limitSchema = createQueryNumberSchema(z.int().min(1).max(MAX_PAGE_SIZE)).default(
+  DEFAULT_PAGE_SIZE,
+);
 
 export function createPageSchema<ItemSchema extends z.ZodType>(
   itemSchema: ItemSchema,
