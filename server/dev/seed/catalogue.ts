@@ -51,12 +51,7 @@ async function insertSpaces(
   const listings = positions.map((position) => {
     const { space, planOptions } = generateSpace(faker, position, photoUrls);
     const reviewCount = Math.round(reviewerIds.length * faker.number.float() ** 2.5);
-    const reviews = generateReviews(
-      faker,
-      space.id,
-      faker.helpers.arrayElements(reviewerIds, reviewCount),
-      now,
-    );
+    const reviews = generateReviews(faker, space, faker.helpers.arrayElements(reviewerIds, reviewCount), now);
     const ratingAvg =
       reviewCount === 0
         ? 0

@@ -1,7 +1,7 @@
 import type { Faker } from '@faker-js/faker';
 import type { Insertable } from 'kysely';
 
-import type { Reviews } from '../../src/db/schema.js';
+import type { Reviews, SpaceType } from '../../src/db/schema.js';
 
 const PRAISE = [
   'Quiet floor, steady Wi-Fi, and the price we were quoted was the price we paid.',
@@ -33,15 +33,33 @@ const CRITICISM = [
   'We had to follow up twice for our agreement.',
 ];
 
-function generateReviewText(faker: Faker, rating: number): string {
-  if (rating === 5) return faker.helpers.arrayElements(PRAISE, { min: 1, max: 3 }).join(' ');
-  if (rating <= 2) return faker.helpers.arrayElements(CRITICISM, 2).join(' ');
-  return `${faker.helpers.arrayElement(PRAISE)} ${faker.helpers.arrayElement(CRITICISM)}`;
+const VIRTUAL_OFFICE_PRAISE = [
+  'Our GST registration went through with their documents at the first try.',
+  'Letters are scanned and sent to us the day they arrive.',
+  'The agreement and the NOC were ready in two days.',
+  'Someone was there to meet the officer for the address check.',
+  'The renewal cost exactly what they had quoted.',
+];
+
+const VIRTUAL_OFFICE_CRITICISM = [
+  'Forwarding a parcel took over a week.',
+  'We had to ask twice for the utility bill.',
+  'Scanning costs extra after the first few pages.',
+  'The renewal reminder came very late.',
+];
+
+function generateReviewText(faker: Faker, spaceType: SpaceType, rating: number): string {
+  const isVirtualOffice = spaceType === 'virtual_office';
+  const praise = isVirtualOffice ? VIRTUAL_OFFICE_PRAISE : PRAISE;
+  const criticism = isVirtualOffice ? VIRTUAL_OFFICE_CRITICISM : CRITICISM;
+  if (rating === 5) return faker.helpers.arrayElements(praise, { min: 1, max: 3 }).join(' ');
+  if (rating <= 2) return faker.helpers.arrayElements(criticism, 2).join(' ');
+  return `${faker.helpers.arrayElement(praise)} ${faker.helpers.arrayElement(criticism)}`;
 }
 
 export function generateReviews(
   faker: Faker,
-  spaceId: string,
+  space: { id: string; type: SpaceType },
   authorIds: string[],
   now: Date,
 ): Insertable<Reviews>[] {
@@ -51,10 +69,10 @@ export function generateReviews(
     const createdAt = faker.date.past({ years: 2, refDate: now });
     return {
       id: faker.string.uuid(),
-      spaceId,
+      spaceId: space.id,
       userId,
       rating,
-      text: generateReviewText(faker, rating),
+      text: generateReviewText(faker, space.type, rating),
       createdAt,
     };
   });
