@@ -10,7 +10,7 @@ function parseEmailArgument(commandArguments: string[]): string {
   const result = z.tuple([emailSchema]).safeParse(commandArguments);
   if (result.success) return result.data[0];
   throw new Error(
-    `expected one e-mail address, received "${commandArguments.join(' ')}"\nUsage: npm run create-admin -- EMAIL`,
+    `expected one e-mail address, received "${commandArguments.join(' ')}"\nUsage: npm run create-admin --prefix server -- EMAIL`,
   );
 }
 

@@ -100,7 +100,7 @@ describe('existing seeker', () => {
 });
 
 describe('operator list', () => {
-  it.each(['KAVYA', 'lotus', '+91 98450 12345', 'kavya@lotus.test'])(
+  it.each(['KAVYA', 'lotus', '+91 98450 12345', '098450-12345', 'kavya@lotus.test'])(
     'finds an operator by "%s"',
     async (query) => {
       await createTestOperator({

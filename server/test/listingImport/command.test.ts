@@ -1,28 +1,13 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
+import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { readImportFile } from '../../src/modules/listingImport/importFile.js';
+import { runCommand } from '../support/commands.js';
 import { buildCsv, listImportedRows } from '../support/listingImport.js';
-import { config } from '../support/testServer.js';
-
-const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-
-/** Runs the command as npm does for a caller in the repository's root. */
-function runImportCommand(commandArguments, environment = {}) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/commands/importListings.ts', ...commandArguments],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: { DATABASE_URL: config.databaseUrl, INIT_CWD: path.dirname(SERVER_DIRECTORY), ...environment },
-    },
-  );
-}
 
 async function writeTemporaryFile(content) {
   const directory = await mkdtemp(path.join(tmpdir(), 'deskari-import-'));
@@ -34,7 +19,7 @@ async function writeTemporaryFile(content) {
 
 describe('the import:listings command', () => {
   it('imports the template', async () => {
-    await runImportCommand(['docs/listing-template.csv']);
+    await runCommand('importListings', ['docs/listing-template.csv']);
 
     expect(await listImportedRows()).toMatchObject([
       { name: 'Banyan Works', label: 'Day pass', priceInr: 499 },
@@ -48,7 +33,7 @@ describe('the import:listings command', () => {
     ['the command', ['--dry-run'], {}],
     ['npm', [], { npm_config_dry_run: 'true' }],
   ])('saves nothing when %s receives --dry-run', async (_receiver, options, environment) => {
-    await runImportCommand(['docs/listing-template.csv', ...options], environment);
+    await runCommand('importListings', ['docs/listing-template.csv', ...options], environment);
 
     expect(await listImportedRows()).toEqual([]);
   });
@@ -56,9 +41,29 @@ describe('the import:listings command', () => {
   it('exits with status 1 for a file with an error', async () => {
     const filePath = await writeTemporaryFile(buildCsv([{ label: '' }]));
 
-    await expect(runImportCommand([filePath])).rejects.toMatchObject({
+    await expect(runCommand('importListings', [filePath])).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('Row 2, column O: label is required'),
+    });
+  });
+
+  it('prints a long error list to its end', async () => {
+    const filePath = await writeTemporaryFile(buildCsv(range(10_000).map(() => ({ seats: 'many' }))));
+
+    const { stderr } = await runCommand('importListings', [filePath]).catch((error) => error);
+
+    expect(stderr.trimEnd().split('\n').at(-1)).toBe('Nothing was imported. Errors: 10000.');
+  });
+
+  it.each([
+    [[], 'Usage: npm run import:listings'],
+    [['first.csv', 'second.csv'], 'Usage: npm run import:listings'],
+    [['docs/listing-template.csv', '--dryrun'], "Unknown option '--dryrun'"],
+    [['missing.csv'], 'no such file or directory'],
+  ])('refuses the arguments %j', async (commandArguments, expectedMessage) => {
+    await expect(runCommand('importListings', commandArguments)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(expectedMessage),
     });
   });
 });

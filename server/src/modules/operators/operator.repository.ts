@@ -4,6 +4,7 @@ import type { Database } from '../../db/database.js';
 import { loadNumberedPage, type NumberedPage, PAGE_SIZE } from '../../db/numberedPage.js';
 import type { DB } from '../../db/schema.js';
 import { buildTextSearchCondition } from '../../db/textSearch.js';
+import { parsePhoneNumber } from '../../utils/phone.js';
 import { buildOverdueCondition } from '../enquiries/enquiry.conditions.js';
 
 export interface OperatorFilter {
@@ -57,7 +58,7 @@ export async function searchOperators(
   let matches = selectOperators(database).where(
     buildTextSearchCondition(
       sql`concat_ws(' ', name, company, array_to_string(${identifiers}, ' '))`,
-      filter.query,
+      parsePhoneNumber(filter.query) ?? filter.query,
     ),
   );
   if (filter.status === 'overdue') matches = matches.where(overdueCount, '>', 0);

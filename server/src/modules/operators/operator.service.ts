@@ -42,8 +42,9 @@ async function insertOperator(transaction: Database, input: NewOperator, created
     phone,
     createdAt,
   });
-  for (const identifier of [email, phone])
+  for (const identifier of [email, phone]) {
     await insertIdentity(transaction, { userId, identifier, createdAt });
+  }
 }
 
 /** Keeps the profile that the seeker wrote, and fills only its empty fields. */
