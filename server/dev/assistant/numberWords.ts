@@ -23,5 +23,9 @@ function parseNumberWords(phrase: string): number {
 
 /** Rewrites lower-case English numbers below 1,000 as digits: "twenty five thousand" becomes "25 thousand". */
 export function replaceNumberWords(text: string): string {
-  return text.replace(NUMBER_PATTERN, (phrase) => String(parseNumberWords(phrase)));
+  return text
+    .replace(NUMBER_PATTERN, (phrase) => String(parseNumberWords(phrase)))
+    .replace(/(?<=\d) and (a )?half/, '.5')
+    .replace(/\bhalf (a )?lakh/, '0.5 lakh')
+    .replace(/\b(a|ek) lakh/, '1 lakh');
 }

@@ -18,7 +18,7 @@ const RATING_PATTERNS = [
 ];
 
 const PEOPLE_SOURCE =
-  'people|persons?|ppl|pax|members?|employees|staff|folks|of us|log|logon?|bande|seaters?';
+  'people|persons?|ppl|pax|members?|employees|staff|folks|of us|log|logon?|bande|seaters?|nos';
 const SEATS_SOURCE = String.raw`(?:[a-z]+ ?)?(?:seats|desks|workstations)|seat|desk`;
 const NOT_AFTER_PRICE_WORD = String.raw`(?<!(?:₹|\brs\.?|inr|under|below|within|up ?to|budget) ?|\d[,.]?)`;
 const NOT_AN_AMOUNT = String.raw`(?![,.]?\d| ?(?:(?:${MAGNITUDE_SOURCE})s?|rupees|per|a day)\b|\/)`;
@@ -29,6 +29,7 @@ const TEAM_SIZE_PATTERNS = [
     String.raw`\b(?:team(?: size)?(?: of| is|:)?|for|we are|we['’]re|make it) (?:\d+ ?(?:-|to) ?)?(\d{1,3})${NOT_AN_AMOUNT}`,
   ),
 ];
+const PIN_OR_PHONE_PATTERN = new RegExp(String.raw`${NOT_AFTER_PRICE_WORD}\b\d{6,}(?<!00)\b`, 'g');
 const SOLO_PATTERN = /\b(just me|only me|myself|solo)\b/;
 
 const ABBREVIATED_RANGE_PATTERN = new RegExp(
@@ -36,7 +37,7 @@ const ABBREVIATED_RANGE_PATTERN = new RegExp(
 );
 const LOWER_BOUND_PATTERN =
   /(?<!\bnot? (go )?)\b(above|over|more than|at ?least|min|minimum) (₹|rs\.?|inr)? ?\d/;
-const PER_SEAT_PATTERN = /(\bper |\/ ?)(seat|person|head|desk)\b|\b(each|a head)\b(?! month| day)/;
+const PER_SEAT_PATTERN = /(\bper ?|\/ ?)(seat|person|head|desk)\b|\b(each|a head|pp)\b(?! month| day)/;
 
 function findFirstMatch(text: string, patterns: RegExp[]): RegExpExecArray | undefined {
   return patterns.map((pattern) => pattern.exec(text)).find((match) => match !== null);
@@ -71,7 +72,9 @@ function parseBudget(text: string, currentMaxInr: number | undefined): Budget {
 
 /** Each step removes the number that it reads, so whatever remains is the budget. */
 export function parseQuantities(message: string, currentCriteria: Criteria): Quantities {
-  const text = replaceNumberWords(message.toLowerCase()).replace(UNRELATED_NUMBER_PATTERN, ';');
+  const text = replaceNumberWords(message.toLowerCase())
+    .replace(UNRELATED_NUMBER_PATTERN, ';')
+    .replace(PIN_OR_PHONE_PATTERN, ';');
   const ratingMatch = findFirstMatch(text, RATING_PATTERNS);
   const textWithoutRating = removeMatch(text, ratingMatch);
   const teamSizeMatch = findFirstMatch(textWithoutRating, TEAM_SIZE_PATTERNS);

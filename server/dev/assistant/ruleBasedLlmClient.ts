@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import type { Plan } from '../../src/db/schema.js';
 import type { CriteriaContext, LlmClient, StatedCriteria } from '../../src/gateways/llmClient.js';
 import { searchFilterSchema } from '../../src/modules/search/search.schemas.js';
-import { type Amenity, amenitySchema, spaceTypeSchema } from '../../src/modules/spaces/space.schemas.js';
+import { amenitySchema, spaceTypeSchema } from '../../src/modules/spaces/space.schemas.js';
 import { parseLocationNames } from './locationNames.js';
 import { parseQuantities } from './quantities.js';
 import {
@@ -20,23 +20,28 @@ function parsePlan(text: string): Plan | null {
   return PLAN_PATTERNS.day.test(text) ? 'day' : null;
 }
 
-function isAmenityNegated(text: string, amenity: Amenity): boolean {
-  const { source } = AMENITY_PATTERNS[amenity];
+function isNegated(text: string, { source }: RegExp): boolean {
   const negatedSource = `${NEGATION_SOURCE}${source}|${source} (is )?(not (needed|required)|nahi)`;
   return new RegExp(negatedSource, 'i').test(text);
 }
 
-function parseMessage(message: string, { currentCriteria, locationNames }: CriteriaContext): StatedCriteria {
-  const text = message.normalize('NFKC').replace(/\s+/g, ' ');
+/** Collapses white space, and separates a word from its number, as in "under25k". */
+function normalizeSpacing(message: string): string {
+  return message.normalize('NFKC').replace(/\s+|(?<=[a-z]{2})(?=\d)/gi, ' ');
+}
+
+function parseMessage(message: string, context: CriteriaContext): StatedCriteria {
+  const text = normalizeSpacing(message);
+  const mentionedTypes = spaceTypeSchema.options.filter((type) => TYPE_PATTERNS[type].test(text));
   const mentionedAmenities = amenitySchema.options.filter((amenity) => AMENITY_PATTERNS[amenity].test(text));
-  const removedAmenities = mentionedAmenities.filter((amenity) => isAmenityNegated(text, amenity));
+  const removedAmenities = mentionedAmenities.filter((amenity) => isNegated(text, AMENITY_PATTERNS[amenity]));
   return {
     // The service recognises a city among the localities.
     city: null,
-    localities: parseLocationNames(text, locationNames),
-    types: spaceTypeSchema.options.filter((type) => TYPE_PATTERNS[type].test(text)),
+    localities: parseLocationNames(text, context),
+    types: mentionedTypes.filter((type) => !isNegated(text, TYPE_PATTERNS[type])),
     plan: parsePlan(text),
-    ...parseQuantities(text, currentCriteria),
+    ...parseQuantities(text, context.currentCriteria),
     amenities: difference(mentionedAmenities, removedAmenities),
     removedAmenities,
     removedFilters: searchFilterSchema.options.filter((filter) => REMOVAL_PATTERNS[filter].test(text)),

@@ -3,11 +3,11 @@ import type { SearchFilter } from '../../src/modules/search/search.schemas.js';
 import type { Amenity, SpaceType } from '../../src/modules/spaces/space.schemas.js';
 
 export const TYPE_PATTERNS: Record<SpaceType, RegExp> = {
-  coworking: /\b(co[\s-]?work(ing)?|(dedicated|fixed) (desk|seat)s?|shared (office|space)s?)\b/i,
+  coworking: /\b(co[\s-]?work(ing)?|(dedicated|fixed) ?(desk|seat)s?|shared ?(office|space)s?)\b/i,
   hot_desk: /\b(hot|flexi|flexible|open)[\s-]?(desk|seat)(s|ing)?\b/i,
-  private_office: /\b(cabins?|private (office|room|space)s?)\b/i,
-  managed_office: /\b((managed|serviced|satellite|branch) (office|space)s?|(entire|whole|full) floor)\b/i,
-  virtual_office: /\b(virtual( offices?)?|(business|registered|mailing|gst) address|address for)\b/i,
+  private_office: /\b(cabins?|(private|pvt) ?(cabin|office|room|space)s?)\b/i,
+  managed_office: /\b((managed|serviced|satellite|branch) ?(office|space)s?|(entire|whole|full) floor)\b/i,
+  virtual_office: /\b(virtual( ?offices?)?|(business|registered|mailing|gst) address|address for)\b/i,
 };
 
 export const AMENITY_PATTERNS: Record<Amenity, RegExp> = {
@@ -29,11 +29,11 @@ export const AMENITY_PATTERNS: Record<Amenity, RegExp> = {
 };
 
 export const PLAN_PATTERNS: Record<Plan, RegExp> = {
-  monthly: /\b(months?|monthly|mahin[ae]|long[\s-]term|years?)\b|\/ ?mo?\b|(?<=k|000|\/-) ?p\.?m\b/i,
-  day: /\b(days?|daily|today|tomorrow|din)\b/i,
+  monthly: /\b((per)?months?|monthly|mahin[ae]|long[\s-]term|years?)\b|\/ ?mo?\b|(?<=k|000|\/-) ?p\.?m\b/i,
+  day: /\b((per)?days?|daypass|daily|today|tomorrow|tmrw|din)\b/i,
 };
 
-export const NEGATION_SOURCE = String.raw`\b(no need (for|of)|no|non|without|remove|drop|skip|forget|ignore|(don['’]?t|do not) (need|want))[\s-](the |a |any )?`;
+export const NEGATION_SOURCE = String.raw`\b(no need (for|of)|no|not|non|instead of|without|remove|drop|skip|forget|ignore|(don['’]?t|do not) (need|want))[\s-](the |a |any )?`;
 
 function createRemovalPattern(nounSource: string): RegExp {
   return new RegExp(String.raw`(${NEGATION_SOURCE}|\bany ?)(${nounSource})\b`, 'i');

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, it } from 'vitest';
 
 import { buildWavAudio, postAudio, postTurn, TURN_CONTEXT } from '../support/assistant.js';
@@ -109,5 +111,38 @@ describe('audio', () => {
     const response = await api.post('/assistant').type('multipart/form-data; boundary=x').send('--x\r\n');
 
     expect(response.status).toBe(400);
+  });
+});
+
+describe('AAC audio, as phones record it', () => {
+  function readFixture(fileName) {
+    return readFileSync(new URL(`fixtures/${fileName}`, import.meta.url));
+  }
+
+  async function postRecording(audio) {
+    return postAudio(await createTestUser(), audio, 'recording.m4a');
+  }
+
+  it.each([
+    ['iOS', 'brand-m4a.m4a'],
+    ['Android', 'brand-mp42.m4a'],
+  ])('accepts the MP4 brand of %s', async (_platform, fileName) => {
+    const response = await postRecording(readFixture(fileName));
+
+    expect(response.body.input).toBe('A cabin for four');
+  });
+
+  it('enforces the duration limit', async () => {
+    const response = await postRecording(readFixture('65-seconds.m4a'));
+
+    expect(response.body.error.code).toBe('audio_too_long');
+  });
+
+  it('rejects a recording that ends before its moov box', async () => {
+    const audio = readFixture('brand-mp42.m4a');
+
+    const response = await postRecording(audio.subarray(0, audio.indexOf('moov')));
+
+    expect(Object.keys(response.body.error.fieldErrors)).toEqual(['audio']);
   });
 });

@@ -4,7 +4,7 @@ import { ruleBasedLlmClient } from '../../dev/assistant/ruleBasedLlmClient.js';
 import { EMPTY_CRITERIA } from '../support/assistantFakes.js';
 
 const CONTEXT = {
-  currentCriteria: { teamSize: 4, budgetMaxInr: 25_000 },
+  currentCriteria: { teamSize: 4, budgetMaxInr: 25_000, localities: ['Domlur'] },
   locationNames: ['Bengaluru', 'Bombay', 'Pune', 'Delhi', 'New Delhi', 'Gurgaon', 'Indiranagar', 'MG Road'],
 };
 
@@ -26,6 +26,11 @@ const PHRASINGS = {
     ['20-30k', { budgetMinInr: 20_000, budgetMaxInr: 30_000 }],
     ['between 80k and 1 lakh', { budgetMinInr: 80_000, budgetMaxInr: 100_000 }],
     ['8k per seat', { budgetMaxInr: 8000, isBudgetPerSeat: true }],
+    ['6000 pp', { budgetMaxInr: 6000, isBudgetPerSeat: true }],
+    ['one and a half lakh', { budgetMaxInr: 150_000 }],
+    ['half a lakh', { budgetMaxInr: 50_000 }],
+    ['under 149999', { budgetMaxInr: 149_999 }],
+    ['560034, call 9876543210', {}],
     ['30k pm', { budgetMaxInr: 30_000, plan: 'monthly' }],
     ['for 500 a day', { budgetMaxInr: 500, plan: 'day' }],
   ],
@@ -37,6 +42,7 @@ const PHRASINGS = {
     ['8-10 people', { teamSize: 10 }],
     ['we are 7', { teamSize: 7 }],
     ['40 workstations', { teamSize: 40 }],
+    ['3 nos', { teamSize: 3 }],
     ['just me', { teamSize: 1 }],
     ['for 3 days', { plan: 'day' }],
     ['from tomorrow for 6 months', { plan: 'monthly' }],
@@ -47,9 +53,12 @@ const PHRASINGS = {
     ['try Bombay', { localities: ['Bombay'] }],
     ['in New Delhi please', { localities: ['New Delhi'] }],
     ['indira nagar or M.G. Road', { localities: ['indira nagar', 'M.G. Road'] }],
-    ['in Baner, Pune', { localities: ['Pune', 'Baner'] }],
-    ['in sector 44 gurgaon', { localities: ['gurgaon', 'sector 44'] }],
+    ['in Baner, Pune', { localities: ['Baner', 'Pune'] }],
+    ['in sector 44 gurgaon', { localities: ['sector 44', 'gurgaon'] }],
     ['near Indiranagar or hsr', { localities: ['Indiranagar', 'hsr'] }],
+    ['hsr blr', { localities: ['hsr', 'Bengaluru'] }],
+    ['in Wakad, Pune', { localities: ['Pune', 'Wakad'] }],
+    ['at reasonable rates', {}],
     ['in T. Nagar', { localities: ['T. Nagar'] }],
     ['in Port Blair for 2', { localities: ['Port Blair'], teamSize: 2 }],
     ['in Pune, quiet and sunny', { localities: ['Pune'] }],
@@ -65,6 +74,9 @@ const PHRASINGS = {
   'follow-ups': [
     ['no need for parking', { removedAmenities: ['parking'] }],
     ['AC not required', { removedAmenities: ['air_conditioning'] }],
+    ['not cabin, coworking', { types: ['coworking'] }],
+    ['also hsr', { localities: ['Domlur', 'hsr'] }],
+    ['also Pune', { localities: ['Pune'] }],
     ['any budget', { removedFilters: ['budget'] }],
     ['anywhere in the city', { removedFilters: ['localities'] }],
     ['two more people', { teamSize: 6 }],
@@ -78,6 +90,8 @@ const PHRASINGS = {
       { types: ['private_office'], teamSize: 4, budgetMaxInr: 25_000, plan: 'monthly' },
     ],
     ['A cabin for 6, under 60k', { types: ['private_office'], teamSize: 6, budgetMaxInr: 60_000 }],
+    ['cabin baner pune', { types: ['private_office'], localities: ['baner', 'pune'] }],
+    ['privatecabin for4 under25k', { types: ['private_office'], teamSize: 4, budgetMaxInr: 25_000 }],
     ['3 hot desks for today', { types: ['hot_desk'], teamSize: 3, plan: 'day' }],
     ['CO-WORKING or flexi desk', { types: ['coworking', 'hot_desk'] }],
     [

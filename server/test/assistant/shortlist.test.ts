@@ -31,6 +31,18 @@ describe('search', () => {
     expect(listResultNames(await runTurns(criteria))).toEqual(['Included']);
   });
 
+  it('prices a card with the option that meets the minimum budget', async () => {
+    const planOptions = [
+      { seats: 4, priceInr: 15_000 },
+      { seats: 6, priceInr: 22_000 },
+    ];
+    await createCabin({ planOptions });
+
+    const { results } = await runTurns({ teamSize: 4, budgetMinInr: 20_000 });
+
+    expect(results[0].space.matchedOption.priceInr).toBe(22_000);
+  });
+
   it.each([
     [[], ['Desk']],
     [['virtual_office'], ['Address']],
@@ -39,6 +51,13 @@ describe('search', () => {
     await createTestSpace({ name: 'Address', type: 'virtual_office' });
 
     expect(listResultNames(await runTurns({ types }))).toEqual(expectedNames);
+  });
+
+  it.each([
+    [[], ['coworking', 'hot_desk', 'private_office', 'managed_office']],
+    [['virtual_office'], ['virtual_office']],
+  ])('reports the searched types for the stated types %j', async (types, expectedTypes) => {
+    expect((await runTurns({ types })).searchedTypes).toEqual(expectedTypes);
   });
 
   it.each([

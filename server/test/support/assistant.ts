@@ -10,8 +10,8 @@ export function postTurn(user, overrides = {}) {
   return user.api.post('/assistant').send({ ...TURN_CONTEXT, text: 'A place to work', ...overrides });
 }
 
-export function postAudio(user, audio) {
-  return user.api.post('/assistant').field(TURN_CONTEXT).attach('audio', audio, 'recording.wav');
+export function postAudio(user, audio, fileName = 'recording.wav') {
+  return user.api.post('/assistant').field(TURN_CONTEXT).attach('audio', audio, fileName);
 }
 
 /** Runs one conversation of a new user, in which the model states each of `criteriaList`. Returns the last turn. */

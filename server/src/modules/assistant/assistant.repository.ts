@@ -5,7 +5,7 @@ import type { DB } from '../../db/schema.js';
 import type { Relaxation } from '../search/search.schemas.js';
 import type { Criteria, StoredResult, Turn, TurnListQuery } from './assistant.schemas.js';
 
-export interface TurnRow extends Omit<Turn, 'cityName' | 'results'> {
+export interface TurnRow extends Omit<Turn, 'cityName' | 'searchedTypes' | 'results'> {
   results: StoredResult[];
 }
 

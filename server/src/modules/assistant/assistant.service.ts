@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { difference } from 'es-toolkit';
+
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createValidationError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
@@ -7,6 +9,7 @@ import { getCityById } from '../cities/city.service.js';
 import type { TurnRow } from './assistant.repository.js';
 import type { Turn, TurnRequest } from './assistant.schemas.js';
 import { assertAudioDuration } from './audioUpload.js';
+import { listCityCoverage } from './coverage.repository.js';
 import { clearFilters } from './criteria.js';
 import {
   getBaseCriteria,
@@ -16,9 +19,10 @@ import {
 } from './criteria.service.js';
 import { throwAssistantUnavailable } from './gatewayFailure.js';
 import { expandTurn } from './history.service.js';
+import { listOtherCityHints } from './notes.js';
 import { consumeAttempt, storeTurnWithinLimit } from './quota.service.js';
 import { buildShortlist } from './shortlist.service.js';
-import { buildTurnSummary } from './summary.js';
+import { listOutcomeSentences } from './summary.js';
 
 type Reply = Pick<TurnRow, 'parsedCriteria' | 'summary' | 'results' | 'relaxations'>;
 
@@ -49,9 +53,17 @@ async function buildReply(
   const { database } = dependencies;
   const cityName = getCityById(await listCityRows(database), criteria.cityId).name;
   const localityNames = await listLocalityNames(database, criteria.cityId);
-  const { results, totalCount, relaxations } = await buildShortlist(dependencies, criteria, signal);
-  const summary = buildTurnSummary({ criteria, cityName, localityNames, results, totalCount, relaxations });
-  return { parsedCriteria: criteria, summary: [summary, ...notes].join(' '), results, relaxations };
+  const unknownNames = difference(criteria.localities, localityNames);
+  const coverage = unknownNames.length > 0 ? await listCityCoverage(database) : [];
+  const shortlist = await buildShortlist(dependencies, criteria, signal);
+
+  const sentences = [
+    ...listOutcomeSentences({ ...shortlist, criteria, cityName, localityNames, unknownNames }),
+    ...listOtherCityHints(unknownNames, coverage),
+    ...notes,
+  ];
+  const { results, relaxations } = shortlist;
+  return { parsedCriteria: criteria, summary: sentences.join(' '), results, relaxations };
 }
 
 export async function createTurn(

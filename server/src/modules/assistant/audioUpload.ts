@@ -45,8 +45,9 @@ async function readDurationSeconds(audio: File): Promise<number | undefined> {
 
 export async function assertAudioDuration(audio: File): Promise<void> {
   const durationSeconds = await readDurationSeconds(audio);
-  if (!durationSeconds)
+  if (!durationSeconds) {
     throw createValidationError({ audio: 'must be an audio file with a readable duration' });
+  }
   if (durationSeconds > MAX_AUDIO_SECONDS + DURATION_TOLERANCE_SECONDS) {
     throw new ApiError(
       'audio_too_long',

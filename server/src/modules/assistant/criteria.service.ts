@@ -6,13 +6,12 @@ import type { CriteriaContext } from '../../gateways/llmClient.js';
 import { createNotFoundError, createValidationError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
 import { listLocalities } from '../cities/city.service.js';
-import { findCityByName } from '../cities/cityName.js';
 import { findTurnRow } from './assistant.repository.js';
 import type { Criteria, TurnRequest } from './assistant.schemas.js';
 import { createDefaultCriteria, refineCriteria } from './criteria.js';
 import { throwAssistantUnavailable } from './gatewayFailure.js';
-import { listStatedLocations, resolveLocalities } from './locations.js';
-import { listAdjustmentNotes } from './summary.js';
+import { listStatedLocations, matchCities, resolveLocalities } from './locations.js';
+import { listAdjustmentNotes } from './notes.js';
 
 export interface Interpretation {
   criteria: Criteria;
@@ -67,13 +66,13 @@ export async function interpretText(
 
   const cities = await listCityRows(database);
   const statedNames = listStatedLocations(statedCriteria);
-  const [city, ...otherCities] = uniq(statedNames.flatMap((name) => findCityByName(cities, name) ?? []));
+  const [city, ...otherCities] = uniq(statedNames.flatMap((name) => matchCities(cities, name)));
   const cityId = city?.id ?? baseCriteria.cityId;
-  const statedLocalities = statedNames.filter((name) => !findCityByName(cities, name));
+  const statedLocalities = statedNames.filter((name) => matchCities(cities, name).length === 0);
   const localities = resolveLocalities(await listLocalityNames(database, cityId), statedLocalities);
 
   return {
     criteria: refineCriteria(baseCriteria, { ...statedCriteria, cityId, localities }),
-    notes: listAdjustmentNotes(statedCriteria.teamSize, otherCities),
+    notes: listAdjustmentNotes(statedCriteria, otherCities),
   };
 }

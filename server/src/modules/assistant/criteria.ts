@@ -1,19 +1,20 @@
-import { difference, union, uniq } from 'es-toolkit';
+import { difference, isNil, union, uniq, without } from 'es-toolkit';
 
 import type { Plan } from '../../db/schema.js';
 import type { StatedCriteria } from '../../gateways/llmClient.js';
-import { budgetSchema, type SearchFilter } from '../search/search.schemas.js';
+import type { SearchFilter } from '../search/search.schemas.js';
 import { DEFAULT_TEAM_SIZE } from '../spaces/pricing.js';
-import { MAX_TEAM_SIZE } from '../spaces/space.schemas.js';
+import { budgetSchema, MAX_TEAM_SIZE, type SpaceType, spaceTypeSchema } from '../spaces/space.schemas.js';
 import type { Criteria } from './assistant.schemas.js';
 
 /** Stated criteria whose location names have been matched against the catalogue. */
 type CriteriaChange = Omit<StatedCriteria, 'city'> & { cityId: string };
-type Budget = Pick<Criteria, 'budgetMinInr' | 'budgetMaxInr'>;
+
+const DEFAULT_TYPES = without(spaceTypeSchema.options, 'virtual_office');
 
 const CLEARED_VALUES: Record<SearchFilter, Partial<Criteria>> = {
-  budget: { budgetMinInr: undefined, budgetMaxInr: undefined },
-  teamSize: { teamSize: DEFAULT_TEAM_SIZE },
+  budget: { budgetMinInr: undefined, budgetMaxInr: undefined, isBudgetScaledByTeamSize: false },
+  teamSize: { teamSize: DEFAULT_TEAM_SIZE, isBudgetScaledByTeamSize: false },
   localities: { localities: [] },
   types: { type: [] },
   amenities: { amenities: [], nearTransit: false },
@@ -25,11 +26,16 @@ export function createDefaultCriteria(cityId: string, plan: Plan): Criteria {
     cityId,
     plan,
     teamSize: DEFAULT_TEAM_SIZE,
+    isBudgetScaledByTeamSize: false,
     localities: [],
     type: [],
     amenities: [],
     nearTransit: false,
   };
+}
+
+export function listSearchedTypes({ type }: Criteria): SpaceType[] {
+  return type.length > 0 ? type : DEFAULT_TYPES;
 }
 
 export function clearFilters(criteria: Criteria, filters: SearchFilter[]): Criteria {
@@ -44,17 +50,20 @@ function listObsoleteFilters(criteria: Criteria, change: CriteriaChange): Search
 }
 
 /** An amount above the search's maximum sets no bound. */
-function calculateBudgetBound(amountInr: number | null, multiplier: number): number | undefined {
-  return amountInr === null ? undefined : budgetSchema.safeParse(amountInr * multiplier).data;
+function scaleBudget(budget: Criteria | CriteriaChange, factor: number): Partial<Criteria> {
+  const [budgetMinInr, budgetMaxInr] = [budget.budgetMinInr, budget.budgetMaxInr].map((amountInr) =>
+    isNil(amountInr) ? undefined : budgetSchema.safeParse(Math.round(amountInr * factor)).data,
+  );
+  return { budgetMinInr, budgetMaxInr };
 }
 
-function getBudgetChange(change: CriteriaChange, teamSize: number): Budget {
-  if (change.budgetMinInr === null && change.budgetMaxInr === null) return {};
-  const multiplier = change.isBudgetPerSeat ? teamSize : 1;
-  return {
-    budgetMinInr: calculateBudgetBound(change.budgetMinInr, multiplier),
-    budgetMaxInr: calculateBudgetBound(change.budgetMaxInr, multiplier),
-  };
+function getBudgetChange(criteria: Criteria, change: CriteriaChange, teamSize: number): Partial<Criteria> {
+  const { budgetMinInr, budgetMaxInr, isBudgetPerSeat } = change;
+  if (budgetMinInr !== null || budgetMaxInr !== null) {
+    const budget = scaleBudget(change, isBudgetPerSeat ? teamSize : 1);
+    return { ...budget, isBudgetScaledByTeamSize: isBudgetPerSeat };
+  }
+  return criteria.isBudgetScaledByTeamSize ? scaleBudget(criteria, teamSize / criteria.teamSize) : {};
 }
 
 /** Amenities accumulate. Any other stated criterion replaces its previous value. */
@@ -64,7 +73,7 @@ export function refineCriteria(previousCriteria: Criteria, change: CriteriaChang
   const amenities = difference(union(criteria.amenities, change.amenities), change.removedAmenities);
   return {
     ...criteria,
-    ...getBudgetChange(change, teamSize),
+    ...getBudgetChange(criteria, change, teamSize),
     cityId: change.cityId,
     localities: change.localities.length > 0 ? change.localities : criteria.localities,
     type: change.types.length > 0 ? uniq(change.types) : criteria.type,

@@ -1,20 +1,52 @@
 import { uniq } from 'es-toolkit';
 
 import type { StatedCriteria } from '../../gateways/llmClient.js';
+import type { CityRow } from '../cities/city.schemas.js';
 import { normalizeName } from '../cities/cityName.js';
 
-/** The normalised names by which people call a locality: its leading words ("HSR") or its initials ("BKC"). */
-function listAliases(localityName: string): string[] {
-  const words = localityName.split(/\s+/).map(normalizeName);
-  const prefixes = words.map((_word, index) => words.slice(0, index + 1).join(''));
+/** Shorter names that share their consonants are often different locations, such as Thane and Theni. */
+const MIN_VARIANT_LENGTH = 7;
+
+/** Romanised spellings differ mostly in their vowels and in "h": Hinjewadi and Hinjawadi, Hitech and HITEC. */
+function getSpellingKey(name: string): string {
+  const normalizedName = normalizeName(name);
+  if (normalizedName.length < MIN_VARIANT_LENGTH) return normalizedName;
+  return normalizedName.replace(/(?!^)[aeiouh]/g, '');
+}
+
+/** Returns the items that have `statedName` as an alias or, when none has, a variant spelling of it. */
+function filterByAlias<Item>(
+  items: readonly Item[],
+  listAliases: (item: Item) => string[],
+  statedName: string,
+): Item[] {
+  function filterByKey(getKey: (name: string) => string): Item[] {
+    const statedKey = getKey(statedName);
+    return items.filter((item) => listAliases(item).map(getKey).includes(statedKey));
+  }
+
+  const exactMatches = filterByKey(normalizeName);
+  return exactMatches.length > 0 ? exactMatches : filterByKey(getSpellingKey);
+}
+
+/** Returns the leading words ("HSR"), the last two or more words ("Cyber City") and the initials ("BKC"). */
+function listLocalityAliases(localityName: string): string[] {
+  const words = localityName.split(/\s+/);
+  if (words.length === 1) return words;
+
+  const prefixes = words.map((_word, index) => words.slice(0, index + 1).join(' '));
+  const suffixes = words.slice(0, -1).map((_word, index) => words.slice(index).join(' '));
   const initials = words.map((word) => word.charAt(0)).join('');
-  return words.length > 1 ? [...prefixes, initials] : prefixes;
+  return [...prefixes, ...suffixes, initials];
+}
+
+export function matchCities(cities: readonly CityRow[], statedName: string): CityRow[] {
+  return filterByAlias(cities, ({ name, formerNames }) => [name, ...formerNames], statedName);
 }
 
 /** Returns the localities that `statedName` can mean: "Bandra" is Bandra West and Bandra Kurla Complex. */
-function matchLocalities(localityNames: string[], statedName: string): string[] {
-  const normalizedName = normalizeName(statedName);
-  return localityNames.filter((localityName) => listAliases(localityName).includes(normalizedName));
+export function matchLocalities(localityNames: string[], statedName: string): string[] {
+  return filterByAlias(localityNames, listLocalityAliases, statedName);
 }
 
 /** One list, city first, because a model can take a locality for a city, or return "Baner, Pune" as one name. */

@@ -1,12 +1,11 @@
-import { orderBy, without } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Relaxation, SearchPage } from '../search/search.schemas.js';
 import { searchSpaces } from '../search/search.service.js';
-import { spaceTypeSchema } from '../spaces/space.schemas.js';
 import type { Criteria, StoredResult } from './assistant.schemas.js';
-import { clearFilters } from './criteria.js';
+import { clearFilters, listSearchedTypes } from './criteria.js';
 import { attachReasons } from './reasons.js';
 import { assignVerdicts } from './verdicts.js';
 
@@ -17,11 +16,10 @@ interface Shortlist {
 }
 
 const MAX_RESULT_COUNT = 5;
-const DEFAULT_TYPES = without(spaceTypeSchema.options, 'virtual_office');
 
 function searchByCriteria(database: Database, criteria: Criteria): Promise<SearchPage> {
-  const { type, nearTransit, ...filters } = criteria;
-  const types = type.length > 0 ? type : DEFAULT_TYPES;
+  const { type, nearTransit, isBudgetScaledByTeamSize, ...filters } = criteria;
+  const types = listSearchedTypes(criteria);
   return searchSpaces(database, { ...filters, types, sort: 'relevance', limit: MAX_RESULT_COUNT });
 }
 

@@ -1,15 +1,15 @@
-import { difference } from 'es-toolkit';
-
-import type { CityRow } from '../cities/city.schemas.js';
 import type { Relaxation, SearchFilter } from '../search/search.schemas.js';
-import { MAX_TEAM_SIZE, type SpaceType } from '../spaces/space.schemas.js';
+import type { SpaceType } from '../spaces/space.schemas.js';
 import type { Criteria, StoredResult } from './assistant.schemas.js';
+import { listUnknownNameNotes } from './notes.js';
 
 interface SearchOutcome {
   criteria: Criteria;
   cityName: string;
   /** The city's localities that have a live space. */
   localityNames: string[];
+  /** The entries of `criteria.localities` that are not in `localityNames`. */
+  unknownNames: string[];
   results: StoredResult[];
   totalCount: number;
   relaxations: Relaxation[];
@@ -32,20 +32,6 @@ const ADVICE_BY_FILTER: Record<SearchFilter, string> = {
   minRating: 'Try a lower rating.',
 };
 
-const disjunctionFormat = new Intl.ListFormat('en-IN', { type: 'disjunction' });
-
-export function listAdjustmentNotes(statedTeamSize: number | null, skippedCities: CityRow[]): string[] {
-  const notes: string[] = [];
-  if (statedTeamSize !== null && statedTeamSize > MAX_TEAM_SIZE) {
-    notes.push(`We searched for ${MAX_TEAM_SIZE} people, the largest team we cover.`);
-  }
-  if (skippedCities.length > 0) {
-    const cityNames = disjunctionFormat.format(skippedCities.map(({ name }) => name));
-    notes.push(`We search one city at a time, so ask again for ${cityNames}.`);
-  }
-  return notes;
-}
-
 function getSpaceNoun({ type: [firstType, secondType] }: Criteria): string {
   return firstType && !secondType ? NOUN_BY_TYPE[firstType] : 'space';
 }
@@ -66,18 +52,13 @@ function describeNoMatches({ criteria, cityName, relaxations: [relaxation] }: Se
   return `No ${getSpaceNoun(criteria)}s in ${cityName} match all of that. ${advice}`;
 }
 
-export function buildTurnSummary(outcome: SearchOutcome): string {
-  const { criteria, cityName, localityNames, totalCount } = outcome;
-  const unknownNames = difference(criteria.localities, localityNames).map((name) => `“${name}”`);
-  const sentences: string[] = [];
+export function listOutcomeSentences(outcome: SearchOutcome): string[] {
+  const { cityName, localityNames, unknownNames, totalCount } = outcome;
+  const unknownNameNotes = listUnknownNameNotes(unknownNames, cityName);
 
-  if (unknownNames.length > 0) {
-    const names = disjunctionFormat.format(unknownNames);
-    sentences.push(`We couldn’t find ${names} among our cities or the areas we cover in ${cityName}.`);
+  if (totalCount > 0) return [...unknownNameNotes, describeMatches(outcome)];
+  if (localityNames.length === 0) {
+    return [...unknownNameNotes, `We have no spaces in ${cityName} yet. Try another city.`];
   }
-  if (totalCount > 0) sentences.push(describeMatches(outcome));
-  else if (localityNames.length === 0)
-    sentences.push(`We have no spaces in ${cityName} yet. Try another city.`);
-  else if (unknownNames.length === 0) sentences.push(describeNoMatches(outcome));
-  return sentences.join(' ');
+  return unknownNames.length > 0 ? unknownNameNotes : [describeNoMatches(outcome)];
 }
