@@ -11,6 +11,11 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
+/** Such as "Needs reply · 3". A count of zero is omitted. */
+export function appendCount(label: string, count = 0): string {
+  return count === 0 ? label : i18n.t('enquiry.list.labelWithCount', { label, count });
+}
+
 export function formatDuration({ plan, duration }: Pick<Enquiry, 'plan' | 'duration'>): string {
   return i18n.t(`enquiry.duration.${plan}`, { count: duration });
 }

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useEnquiryCounts } from '@/hooks/useEnquiries';
 import { spacing } from '@/theme';
+import { appendCount } from '@/utils/enquiryText';
 
 const ROLES: Schema<'Role'>[] = ['operator', 'seeker'];
 
@@ -15,11 +17,18 @@ interface EnquiryRoleSwitchProps {
 
 export function EnquiryRoleSwitch({ value, onChange }: EnquiryRoleSwitchProps): ReactElement {
   const { t } = useTranslation();
+  const counts = useEnquiryCounts();
+
+  /** The tab badge counts both lists, so the hidden one states its unread count. */
+  function getLabel(role: Schema<'Role'>): string {
+    const label = t(`enquiry.list.roles.${role}`);
+    return role === value ? label : appendCount(label, counts?.[`${role}UnreadCount`]);
+  }
 
   return (
     <View style={styles.container}>
       <SegmentedControl
-        options={ROLES.map((role) => ({ value: role, label: t(`enquiry.list.roles.${role}`) }))}
+        options={ROLES.map((role) => ({ value: role, label: getLabel(role) }))}
         value={value}
         onChange={onChange}
         accessibilityLabel={t('enquiry.list.role')}

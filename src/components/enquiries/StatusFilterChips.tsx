@@ -5,6 +5,7 @@ import type { Schema } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useEnquiryCounts, type EnquiryFilter, type StatusFilter } from '@/hooks/useEnquiries';
+import { appendCount } from '@/utils/enquiryText';
 
 const STATUS_FILTERS: Record<Schema<'Role'>, StatusFilter[]> = {
   seeker: ['all', 'sent', 'replied', 'closed', 'expired'],
@@ -18,13 +19,12 @@ interface StatusFilterChipsProps {
 
 export function StatusFilterChips({ filter, onChange }: StatusFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const needsReplyCount = useEnquiryCounts(filter.spaceId)?.needsReplyCount ?? 0;
+  const counts = useEnquiryCounts(filter.spaceId);
 
   function getLabel(status: StatusFilter): string {
     if (status === 'all') return t('enquiry.list.all');
-    if (status !== 'needsReply') return t(`enquiry.status.${status}`);
-    if (needsReplyCount === 0) return t('enquiry.list.needsReply');
-    return t('enquiry.list.needsReplyWithCount', { count: needsReplyCount });
+    if (status === 'needsReply') return appendCount(t('enquiry.list.needsReply'), counts?.needsReplyCount);
+    return t(`enquiry.status.${status}`);
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   EXPIRED,
   REPLIED,
 } from '../../support/enquiries';
-import { pressButton, pressControl } from '../../support/interactions';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { completeSignIn, renderScreen } from '../../support/renderApp';
 
@@ -151,6 +151,24 @@ describe('operator inbox', () => {
     await pressControl('radio', /Teak House/);
 
     expect(await screen.findByTestId('enquiry-card')).toHaveTextContent(/Teak House/);
+  });
+
+  it('searches a long list of spaces', async () => {
+    for (const name of ['Teak House', 'Oak', 'Palm', 'Fig', 'Pine']) createSpace({ name });
+    await renderList('operator');
+    await pressButton('Filter by space, All spaces');
+
+    fillField('Search by name or area', ' TEAK,  indira');
+
+    expect(screen.getByRole('radio', { name: /Indiranagar/ })).toHaveTextContent(/Teak House/);
+  });
+
+  it('shows the unread count of the list that is not selected', async () => {
+    createEnquiry({ unreadCount: 2 });
+
+    await renderList('operator');
+
+    expect(await screen.findByRole('radio', { name: 'My enquiries · 2' })).toBeVisible();
   });
 
   it('switches to the operator’s own enquiries', async () => {
