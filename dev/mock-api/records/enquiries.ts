@@ -7,6 +7,8 @@ import { buildSpace } from './discovery';
 const CREATED_AT = '2027-01-08T04:11:00.000Z';
 const FIRST_MESSAGE = 'Can the six desks be together?';
 
+export const NO_REPLY_DUE = { needsReply: false, replyDueDate: null, isOverdue: false };
+
 export interface EnquiriesRecords {
   enquiries: Schema<'Enquiry'>[];
   /** Oldest first. */

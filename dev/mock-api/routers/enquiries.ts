@@ -3,23 +3,10 @@ import { Router, type Request, type Response } from 'express';
 import type { RequestBody, ResponseBody, Schema } from '@/api/types';
 
 import { MockApiError } from '../errors';
+import { buildPage } from '../pagination';
 import type { MockRecords } from '../records';
-import { addEnquiry, addMessage, buildActions } from '../records/enquiries';
+import { addEnquiry, addMessage, buildActions, NO_REPLY_DUE } from '../records/enquiries';
 import { requireUser } from '../sessions';
-
-const NO_REPLY_DUE = { needsReply: false, replyDueDate: null, isOverdue: false };
-
-function buildPage<Item>(
-  items: Item[],
-  query: Request['query'],
-): { items: Item[]; nextCursor: string | null } {
-  const startIndex = Number(query.cursor ?? 0);
-  const endIndex = startIndex + Number(query.limit ?? 20);
-  return {
-    items: items.slice(startIndex, endIndex),
-    nextCursor: endIndex < items.length ? String(endIndex) : null,
-  };
-}
 
 function requireEnquiry(records: MockRecords, enquiryId: string): Schema<'Enquiry'> {
   const enquiry = records.enquiries.find(({ id }) => id === enquiryId);
