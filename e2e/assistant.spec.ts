@@ -61,6 +61,15 @@ test('finds spaces after one tap on the criterion to relax', async ({ page, api 
   await expect(getTurn(page, 'Remove budget').getByTestId('shortlist-card')).toHaveCount(5);
 });
 
+test('opens as many results as the summary counts', async ({ page, api }) => {
+  await openAssistant(page, api, { session: await api.signIn() });
+  const { summary } = await completeTurn(page, 'space for 6 under 60k');
+
+  await page.getByRole('button', { name: 'See in results' }).click();
+
+  await expect(page.getByText(`${parseInt(summary, 10)} spaces for 6`, { exact: true })).toBeVisible();
+});
+
 test('answers a recorded request', async ({ page, api }) => {
   await openAssistant(page, api, { session: await api.signIn() });
   await holdMicrophone(page);

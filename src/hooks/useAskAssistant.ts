@@ -7,6 +7,7 @@ import type { Schema } from '@/api/types';
 import type { AudioClip } from '@/platform';
 import { continueSearch, useTurnContext } from '@/store/assistant.store';
 import { appendToDraft } from '@/store/draft.store';
+import { useSessionStore } from '@/store/session.store';
 
 import { cacheNewTurn, invalidateAssistantQueries } from './useAssistantTurns';
 
@@ -21,6 +22,7 @@ export type SendRequest = (request: AssistantRequest) => void;
 interface TurnVariables {
   request: AssistantRequest;
   context: TurnContext;
+  accountId: string | null;
 }
 
 export interface AskAssistant {
@@ -42,10 +44,12 @@ function showTurn(turn: Schema<'AssistantTurn'>, { context }: TurnVariables): vo
   AccessibilityInfo.announceForAccessibility(turn.summary);
 }
 
-/** A relaxation's text is a button label, and that button is still on the screen. */
-function restoreDraft(_error: Error, { request }: TurnVariables): void {
-  if (request.inputMode === 'text' && !request.relaxedFilter)
-    appendToDraft(ASSISTANT_DRAFT_KEY, request.text);
+function restoreDraft(_error: Error, { request, accountId }: TurnVariables): void {
+  // A request can fail after its account has signed out.
+  if (accountId !== useSessionStore.getState().accountId) return;
+  // A relaxation's text is a button label, and that button is still on the screen.
+  if (request.inputMode === 'voice' || request.relaxedFilter) return;
+  appendToDraft(ASSISTANT_DRAFT_KEY, request.text);
 }
 
 export function useAskAssistant(): AskAssistant {
@@ -64,7 +68,7 @@ export function useAskAssistant(): AskAssistant {
 
   function sendRequest(request: AssistantRequest): void {
     Keyboard.dismiss();
-    mutation.mutate({ request, context });
+    mutation.mutate({ request, context, accountId: useSessionStore.getState().accountId });
   }
 
   return {

@@ -5,13 +5,14 @@ import { listFilterChips } from './filterChips';
 import type { SearchFilters } from './searchFilters';
 import { getPlanLabel, getSpaceTypeLabel } from './spaceLabels';
 
-export function convertToSearch(criteria: Schema<'AssistantCriteria'>): SearchSnapshot & SearchFilters {
-  const { type, nearTransit, ...search } = criteria;
-  return { ...search, types: type };
+export function convertToSearch(turn: Schema<'AssistantTurn'>): SearchSnapshot & SearchFilters {
+  const { type, nearTransit, isBudgetScaledByTeamSize, ...search } = turn.parsedCriteria;
+  return { ...search, types: turn.searchedTypes };
 }
 
-export function listCriteriaLabels({ parsedCriteria, cityName }: Schema<'AssistantTurn'>): string[] {
-  const filterChips = listFilterChips({ ...convertToSearch(parsedCriteria), types: [] });
+export function listCriteriaLabels(turn: Schema<'AssistantTurn'>): string[] {
+  const { parsedCriteria, cityName } = turn;
+  const filterChips = listFilterChips({ ...convertToSearch(turn), types: [] });
   return [
     ...parsedCriteria.type.map(getSpaceTypeLabel),
     ...filterChips.map(({ label }) => label),

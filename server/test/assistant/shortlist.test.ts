@@ -33,8 +33,8 @@ describe('search', () => {
 
   it('prices a card with the option that meets the minimum budget', async () => {
     const planOptions = [
-      { seats: 4, priceInr: 15_000 },
-      { seats: 6, priceInr: 22_000 },
+      { label: 'Small cabin', seats: 4, priceInr: 15_000 },
+      { label: 'Large cabin', seats: 6, priceInr: 22_000 },
     ];
     await createCabin({ planOptions });
 

@@ -24,8 +24,9 @@ export function ComposerNotice({
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  if (isOffline)
+  if (isOffline) {
     return <Notice tone="neutral" icon="cloud-offline-outline" message={t('assistant.composer.offline')} />;
+  }
   if (isLimitReached) {
     return (
       <Notice

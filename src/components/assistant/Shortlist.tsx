@@ -21,17 +21,17 @@ export function Shortlist({ turn }: { turn: Schema<'AssistantTurn'> }): ReactEle
   const openSpace = useOpenSpace();
   const openResults = useOpenResults();
   const { results, parsedCriteria } = turn;
-  const { plan, teamSize } = parsedCriteria;
+  const { plan, teamSize, budgetMinInr, budgetMaxInr } = parsedCriteria;
 
   /** Detail and Compare take their prices from the search store, and must agree with the cards. */
   function applyPriceContext(): void {
     selectPlan(plan);
-    updateFilters({ teamSize });
+    updateFilters({ teamSize, budgetMinInr, budgetMaxInr });
   }
 
   function openDetail(space: Schema<'SpaceSummary'>): void {
     applyPriceContext();
-    openSpace(space, { plan, teamSize });
+    openSpace(space, { plan, teamSize, budgetMinInr });
   }
 
   function compareResults(): void {
@@ -62,7 +62,7 @@ export function Shortlist({ turn }: { turn: Schema<'AssistantTurn'> }): ReactEle
           variant="outline"
           size="small"
           label={t('assistant.seeInResults')}
-          onPress={() => openResults(convertToSearch(parsedCriteria))}
+          onPress={() => openResults(convertToSearch(turn))}
           style={styles.action}
         />
       </View>

@@ -5,7 +5,7 @@ import { buildUser } from '../../../dev/mock-api/records/auth';
 import { COMPOSER_LABEL, renderAssistant, sendText } from '../../support/assistant';
 import { fillField, pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
-import { completeSignIn, getCurrentRoute, renderScreen } from '../../support/renderApp';
+import { completeSignIn, getCurrentRoute, renderScreen, waitForRoute } from '../../support/renderApp';
 
 describe('opening', () => {
   it('opens from the bar on Home', async () => {
@@ -89,6 +89,19 @@ describe.each([
     await screen.findByRole('alert');
     expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('A cabin for 4');
   });
+});
+
+it('withholds unsent text from the next account', async () => {
+  const services = await renderAssistant();
+  mockApi.expireSessions();
+  await sendText('A cabin for 4');
+
+  await completeSignIn(services, buildUser());
+  await waitForRoute('Home');
+  await pressButton(/Ask the assistant/);
+
+  await screen.findByText('What do you need?');
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('');
 });
 
 describe.each([

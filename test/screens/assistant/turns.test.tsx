@@ -60,11 +60,11 @@ describe('reply', () => {
   });
 
   it('prices the detail for the turn’s criteria', async () => {
-    await renderTurn({ parsedCriteria: buildCriteria({ plan: 'day', teamSize: 4 }) });
+    await renderTurn({ parsedCriteria: buildCriteria({ plan: 'day', teamSize: 4, budgetMinInr: 2000 }) });
 
     await pressButton(/Banyan Works/);
 
-    expect(getSearchSnapshot()).toMatchObject({ plan: 'day', teamSize: 4 });
+    expect(getSearchSnapshot()).toMatchObject({ plan: 'day', teamSize: 4, budgetMinInr: 2000 });
   });
 
   it('opens Results with the criteria', async () => {
@@ -75,11 +75,19 @@ describe('reply', () => {
     await waitForRoute('Results');
     expect(getSearchSnapshot()).toMatchObject({
       cityId: 'mumbai',
-      types: ['private_office'],
       teamSize: 4,
       budgetMaxInr: 25_000,
       amenities: ['parking'],
     });
+  });
+
+  it('opens Results with the searched types when none was stated', async () => {
+    await renderTurn({ searchedTypes: ['coworking', 'hot_desk'] });
+
+    await pressButton('See in results');
+
+    await waitForRoute('Results');
+    expect(getSearchSnapshot()?.types).toEqual(['coworking', 'hot_desk']);
   });
 });
 
