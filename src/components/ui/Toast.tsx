@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,10 +12,11 @@ import { Typography } from './Typography';
 
 const TAB_BAR_CLEARANCE = 56;
 
+/** Only `action` receives touches, so the controls beneath the toast stay usable. */
 export function Toast({ message, action }: ToastContent): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomBarHeight = useToastStore((state) => state.bottomBarHeight);
-  const bottom = insets.bottom + Math.max(TAB_BAR_CLEARANCE, bottomBarHeight) + spacing.xl;
+  const bottom = insets.bottom + Math.max(TAB_BAR_CLEARANCE, bottomBarHeight) + spacing.lg;
 
   function runAction(): void {
     hideToast();
@@ -23,11 +24,21 @@ export function Toast({ message, action }: ToastContent): ReactElement {
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.container, { bottom }]}>
-      <Animated.View entering={FadeInDown.duration(durationsMs.transition)} style={styles.toast}>
-        <Typography role="status" variant="smallMedium" color="textOnPrimary" style={styles.message}>
-          {message}
-        </Typography>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom }]}
+    >
+      <Animated.View
+        pointerEvents="box-none"
+        entering={FadeInDown.duration(durationsMs.transition)}
+        style={styles.toast}
+      >
+        <View pointerEvents="none" style={styles.message}>
+          <Typography role="status" variant="smallMedium" color="textOnPrimary">
+            {message}
+          </Typography>
+        </View>
         {action && <InlineButton label={action.label} color="accent" onPress={runAction} />}
       </Animated.View>
     </KeyboardStickyView>
@@ -46,5 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, minWidth: 0 },
+  message: { flex: 1 },
 });
