@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { Notice } from '@/components/ui/Notice';
 import { colors, spacing } from '@/theme';
 
@@ -24,7 +23,7 @@ export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): Reac
   return (
     <Notice
       tone="neutral"
-      message={getErrorMessage(query.error)}
+      message={t('common.loadMoreError')}
       action={{ label: t('common.tryAgain'), onPress: query.fetchNextPage }}
       style={styles.footer}
     />

@@ -7,6 +7,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
+  loadMoreError: 'Couldn’t load more',
   save: 'Save',
   seeAll: 'See all',
   send: 'Send',
