@@ -7,6 +7,7 @@ import { FRESH_INSTALL, getPins, openResults, panMap, showMap } from '../support
 import { expect, test } from '../support/fixtures';
 
 const SEARCH_URL_PATTERN = /\/spaces\?/;
+const CITIES_URL_PATTERN = /\/cities$/;
 
 test('onboarding', async ({ page, context, api }) => {
   await context.grantPermissions([]);
@@ -25,6 +26,22 @@ test('onboarding', async ({ page, context, api }) => {
   await page.getByLabel('Search cities').fill('Atlantis');
   await expect(page.getByText('No city found')).toBeVisible();
   await captureScreen(page, 'cities-empty');
+});
+
+test('city list while loading', async ({ page, api }) => {
+  await page.route(CITIES_URL_PATTERN, () => undefined);
+  await openApp(page, api, FRESH_INSTALL);
+  await page.getByRole('button', { name: 'Choose a city' }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'cities-loading');
+});
+
+test('city list that fails to load', async ({ page, api }) => {
+  await page.route(CITIES_URL_PATTERN, (route) => route.abort());
+  await openApp(page, api, FRESH_INSTALL);
+  await page.getByRole('button', { name: 'Choose a city' }).click();
+  await expect(page.getByText('Couldn’t load cities')).toBeVisible();
+  await captureScreen(page, 'cities-error');
 });
 
 test('Home on a first visit', async ({ page, api }) => {
@@ -93,6 +110,18 @@ test('results list', async ({ page, context, api }) => {
   await captureScreen(page, 'results-offline');
 });
 
+test('failed next page', async ({ page, api }) => {
+  await page.route(/\/spaces\?.*cursor=/, (route) => route.abort());
+  await openResults(page, api);
+  const scrollToEnd = () =>
+    page.getByTestId('results-list').evaluate((list) => list.scroll(0, list.scrollHeight));
+  await expect(page.getByTestId('space-card').first()).toBeVisible();
+  await scrollToEnd();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await scrollToEnd();
+  await captureScreen(page, 'results-next-page-error');
+});
+
 test('empty results', async ({ page, api }) => {
   await openResults(page, api, { teamSize: 6, budgetMaxInr: 500 });
   await expect(page.getByText('No spaces match')).toBeVisible();
@@ -135,4 +164,13 @@ test('map above the pin limit', async ({ page, api }) => {
   await page.getByRole('button', { name: 'Search this area' }).click();
   await expect(page.getByText('Zoom in to see all')).toBeVisible();
   await captureScreen(page, 'map-pin-limit');
+});
+
+test('map that fails to load', async ({ page, context, api }) => {
+  await openResults(page, api);
+  await expect(page.getByTestId('space-card').first()).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Map', exact: true }).click();
+  await expect(page.getByText('The map couldn’t load, so here’s the list.')).toBeVisible();
+  await captureScreen(page, 'map-unavailable');
 });

@@ -1,14 +1,41 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, getField } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';
 import { createEligibleReviewer, getTopSpace, openSpace } from '../support/spaces';
+import type { TestApi } from '../support/TestApi';
 
-test('all reviews', async ({ page, api }) => {
+const REVIEWS_URL_PATTERN = /\/reviews$/;
+
+async function openReviews(page: Page, api: TestApi) {
   const space = await getTopSpace(api);
   await openSpace(page, api, space.id);
   await clickButton(page, `See all ${space.ratingCount}`);
+}
+
+test('all reviews', async ({ page, api }) => {
+  await openReviews(page, api);
   await expect(page.getByTestId('review-list').getByTestId('review-card').nth(3)).toBeVisible();
   await captureScreen(page, 'reviews');
+});
+
+test('reviews while loading', async ({ page, api }) => {
+  await page.route(REVIEWS_URL_PATTERN, () => undefined);
+  await openReviews(page, api);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'reviews-loading');
+});
+
+test('reviews that fail to load', async ({ page, api }) => {
+  await page.route(REVIEWS_URL_PATTERN, (route) => route.abort());
+  await openReviews(page, api);
+  await expect(page.getByText(/can’t reach Deskari/)).toBeVisible();
+  await captureScreen(page, 'reviews-error');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-reviews-error');
 });
 
 test('review form', async ({ page, api }) => {
@@ -25,7 +52,7 @@ test('review form', async ({ page, api }) => {
   );
   await captureScreen(page, 'review-form');
 
-  await page.route(/\/reviews$/, (route) => route.abort());
+  await page.route(REVIEWS_URL_PATTERN, (route) => route.abort());
   await clickButton(page, 'Post review');
   await expect(page.getByText(/can’t reach Deskari/)).toBeVisible();
   await captureScreen(page, 'review-form-failed');
