@@ -20,7 +20,7 @@ const INSERT_SPACE_SQL = `
     returning id
   )
   insert into plan_options (space_id, plan, seats, price_inr, label, gst_included)
-  select space.id, option.*, 'Standard', false
+  select space.id, option.*, 'Seats ' || option.seats, false
   from space, json_to_recordset($6) as option(plan plan, seats integer, "priceInr" integer)`;
 
 /** The public API cannot create listings, so this writes to the server's database. */
