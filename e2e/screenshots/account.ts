@@ -117,10 +117,15 @@ test('passkeys', async ({ page, api }) => {
   await captureOnText(page, 'Passkey added', 'passkeys-list');
 });
 
-test('delete account', async ({ page, api }) => {
+test('delete account', async ({ page, context, api }) => {
   await openProfile(page, api, await api.signInAsSeeded('operator'));
   await clickButton(page, 'Delete account');
   await captureOnText(page, 'What goes', 'delete-account');
   await clickButton(page, 'Delete my account');
   await captureOnText(page, 'Delete your account?', 'delete-account-confirm');
+
+  await context.setOffline(true);
+  await clickButton(page, 'Delete for good');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureOnText(page, /Connect to the internet/, 'delete-account-offline');
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/errorMessage';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { showToast } from '@/store/toast.store';
 
 interface RemoveButtonProps {
   itemId: string;
@@ -25,9 +26,9 @@ export function RemoveButton({
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openConfirmation(): void {
-    mutation.reset();
-    setIsConfirming(true);
+  function confirmRemoval(): void {
+    setIsConfirming(false);
+    mutation.mutate(itemId, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
   }
 
   return (
@@ -37,7 +38,8 @@ export function RemoveButton({
         size="small"
         color="danger"
         accessibilityLabel={t('common.remove', { label: itemLabel })}
-        onPress={openConfirmation}
+        isDisabled={mutation.isPending}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet
         isDestructive
@@ -45,9 +47,7 @@ export function RemoveButton({
         title={title}
         message={message}
         confirmLabel={t('profile.remove')}
-        isBusy={mutation.isPending}
-        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-        onConfirm={() => mutation.mutate(itemId)}
+        onConfirm={confirmRemoval}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -10,6 +10,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { Notice } from '@/components/ui/Notice';
 import { useDeleteAccount } from '@/hooks/useEndSession';
 import { useCurrentUser } from '@/store/session.store';
 
@@ -35,6 +36,11 @@ export function DeleteAccountScreen(): ReactElement {
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deleteAccount();
+  }
+
   return (
     <AccountLayout title={t('profile.deletion.title')}>
       <SettingsScrollView>
@@ -49,6 +55,7 @@ export function DeleteAccountScreen(): ReactElement {
         </ListSection>
       </SettingsScrollView>
       <BottomBar>
+        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
         <Button
           variant="danger"
           label={t('profile.deletion.submit')}
@@ -63,9 +70,7 @@ export function DeleteAccountScreen(): ReactElement {
         message={t('profile.deletion.confirmMessage')}
         confirmLabel={t('profile.deletion.confirm')}
         cancelLabel={t('profile.deletion.cancel')}
-        isBusy={isPending}
-        error={error ? getErrorMessage(error) : undefined}
-        onConfirm={deleteAccount}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </AccountLayout>
