@@ -19,7 +19,6 @@ import {
 
 const MAX_PIN_COUNT = 200;
 
-export { budgetSchema };
 export const minRatingSchema = z.number().min(0).max(5);
 export const searchSortSchema = z
   .enum(['relevance', 'price', 'rating', 'distance'])
