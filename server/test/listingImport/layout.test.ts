@@ -10,6 +10,7 @@ describe('file layout', () => {
     ['CRLF line endings', csvText.replaceAll('\n', '\r\n')],
     ['CR line endings', csvText.replaceAll('\n', '\r')],
     ['semicolons', buildCsv([{}], ';')],
+    ['vertical bars', buildCsv([{}], '|')],
     ['tabs around a blank cell', buildCsv([{ amenities: '' }], '\t')],
     ['a sep= line', `sep=;\r\n${buildCsv([{}], ';')}`],
     ['title rows', `Rate card, January\nOperator,Banyan\n\n,,,\n${csvText}`],

@@ -93,7 +93,7 @@ function buildListingChange(
   storedListing?: ListingRecord,
 ): Change<ListingRecord> | undefined {
   const values = mergeRows(sheet, rows, LISTING_VALUE_NAMES);
-  values.photos &&= mergePhotos(storedListing?.photos ?? [], values.photos);
+  if (values.photos) values.photos = mergePhotos(storedListing?.photos ?? [], values.photos);
   if (storedListing) return buildUpdate(storedListing, values, LISTING_VALUE_NAMES);
 
   reportBlankCells(sheet, rows, REQUIRED_LISTING_NAMES, 'is required for a new listing');

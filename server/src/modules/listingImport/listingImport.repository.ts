@@ -75,6 +75,7 @@ export async function updateRecords(
     patch: mapKeys(updatedValues, (_value, name) => getDatabaseColumnName(name)),
   }));
   const columns = sql.join(uniq(patches.flatMap(({ patch }) => Object.keys(patch))).map(sql.ref));
+  // jsonb_populate_record takes each column that a patch lacks from the current row.
   await sql`
     update ${sql.table(tableName)} as target
     set (${columns}) = (select ${columns} from jsonb_populate_record(target, patches.patch))

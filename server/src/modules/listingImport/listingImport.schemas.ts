@@ -14,16 +14,13 @@ import {
 } from '../listings/listing.schemas.js';
 import { createLineSchema } from '../listings/typedValue.schemas.js';
 
-export interface ListingValues extends ListingFields {
-  /** The city's id. */
-  city: string;
-  photos: string[];
-}
-
-export interface RowValues extends ListingValues, OptionFields {
+export interface RowValues extends ListingFields, OptionFields {
   /** The operator's user id. */
   operator: string;
   listingCode: string;
+  /** The city's id. */
+  city: string;
+  photos: string[];
 }
 
 export type CellSchemas = { [Name in keyof RowValues]: z.ZodType<RowValues[Name], string> };

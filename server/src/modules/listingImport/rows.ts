@@ -1,7 +1,9 @@
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
+import type { z } from 'zod';
 
 import type { Plan } from '../../db/schema.js';
 import { COLUMN_NAMES, type ColumnName } from './columns.js';
+import type { CsvRecord } from './csvRecords.js';
 import { quoteText } from './importError.js';
 import { type CellSchemas, type RowValues, splitCellText } from './listingImport.schemas.js';
 import { addCellProblem, type Sheet } from './sheet.js';
@@ -14,9 +16,10 @@ export interface ImportRow {
   values: Partial<RowValues>;
 }
 
-type CellReader = (row: ImportRow, cells: string[]) => void;
+type CellParser = (text: string) => z.ZodSafeParseResult<unknown>;
+type CellResult = { value: unknown } | { problems: string[] };
 
-const BLANK_CELL_PATTERN = /^(?:\p{Pd}*|n\/?a|null)$/iu;
+const BLANK_CELL_PATTERN = /^(?:\p{Pd}+|n\/?a|null)$/iu;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL)!|#+)$/;
 // A spreadsheet saves only the digits that it shows: 919876543210 becomes 9.19877E+11.
 const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
@@ -36,46 +39,43 @@ function removePricePeriod(text: string, plan: Plan | undefined): string {
   return plan ? text.replace(PRICE_PERIOD_PATTERN_BY_PLAN[plan], '') : text;
 }
 
-function createCellReader(
-  sheet: Sheet,
-  schemas: CellSchemas,
-  name: ColumnName,
-  columnIndex: number,
-): CellReader {
-  // Most columns repeat a few texts on every row.
-  const parseText = memoize((text: string) => schemas[name].safeParse(text));
+function parseCell(name: ColumnName, text: string, parseText: CellParser, plan?: Plan): CellResult {
+  const spreadsheetProblem = findSpreadsheetProblem(text);
+  if (spreadsheetProblem) return { problems: [`${quoteText(text)} ${spreadsheetProblem}`] };
 
-  return (row, cells) => {
-    const text = cells[columnIndex] ?? '';
-    if (BLANK_CELL_PATTERN.test(text)) return;
+  const result = parseText(name === 'priceInr' ? removePricePeriod(text, plan) : text);
+  if (result.success) return { value: result.data };
+
+  const itemTexts = splitCellText(name, text);
+  const problems = result.error.issues.map(({ path: [itemIndex], message }) => {
+    const invalidText = itemTexts[Number(itemIndex)] ?? text;
+    return `${quoteText(invalidText)} ${message}`;
+  });
+  return { problems };
+}
+
+function parseRow(
+  sheet: Sheet,
+  parsers: Record<ColumnName, CellParser>,
+  { rowNumber, cells }: CsvRecord,
+): ImportRow {
+  const row: ImportRow = { rowNumber, texts: {}, values: {} };
+  // COLUMN_NAMES lists plan before priceInr, which depends on it.
+  for (const name of COLUMN_NAMES) {
+    const columnIndex = sheet.columnIndexByName.get(name);
+    const text = columnIndex === undefined ? undefined : cells[columnIndex];
+    if (!text || BLANK_CELL_PATTERN.test(text)) continue;
+
     row.texts[name] = text;
-    const spreadsheetProblem = findSpreadsheetProblem(text);
-    if (spreadsheetProblem) {
-      addCellProblem(sheet, row.rowNumber, name, `${quoteText(text)} ${spreadsheetProblem}`);
-      return;
-    }
-    const result = parseText(name === 'priceInr' ? removePricePeriod(text, row.values.plan) : text);
-    if (result.success) {
-      Object.assign(row.values, { [name]: result.data });
-      return;
-    }
-    const itemTexts = splitCellText(name, text);
-    for (const { path, message } of result.error.issues) {
-      const invalidText = itemTexts[Number(path[0])] ?? text;
-      addCellProblem(sheet, row.rowNumber, name, `${quoteText(invalidText)} ${message}`);
-    }
-  };
+    const result = parseCell(name, text, parsers[name], row.values.plan);
+    if ('value' in result) Object.assign(row.values, { [name]: result.value });
+    else result.problems.forEach((problem) => addCellProblem(sheet, rowNumber, name, problem));
+  }
+  return row;
 }
 
 export function parseRows(sheet: Sheet, schemas: CellSchemas): ImportRow[] {
-  // In this order, a row's plan is read before its price.
-  const cellReaders = COLUMN_NAMES.flatMap((name) => {
-    const columnIndex = sheet.columnIndexByName.get(name);
-    return columnIndex === undefined ? [] : createCellReader(sheet, schemas, name, columnIndex);
-  });
-  return sheet.records.map(({ rowNumber, cells }) => {
-    const row: ImportRow = { rowNumber, texts: {}, values: {} };
-    for (const readCell of cellReaders) readCell(row, cells);
-    return row;
-  });
+  // Most columns repeat a few texts on every row.
+  const parsers = mapValues(schemas, (schema) => memoize((text: string) => schema.safeParse(text)));
+  return sheet.records.map((record) => parseRow(sheet, parsers, record));
 }
