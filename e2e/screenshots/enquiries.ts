@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import type { Schema } from '@/api/types';
+
+import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   clickButton,
@@ -23,6 +26,14 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
 
 async function openCard(page: Page, text: string) {
   await page.getByTestId('enquiry-card').filter({ hasText: text }).first().click();
+}
+
+/** Holds the requests to `url`, and fails them once the returned function is called. */
+async function deferFailure(page: Page, url: string) {
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(url, (route) => failure.then(() => route.abort()));
+  return failRequests;
 }
 
 test('operator inbox and threads', async ({ page, api }) => {
@@ -129,4 +140,44 @@ test('enquiries without data', async ({ page, context, api }) => {
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Replied' }).click();
   await captureWithText(page, 'Couldn’t load enquiries', 'enquiries-error');
+});
+
+test('empty inbox', async ({ page, api }) => {
+  await page.route('**/enquiries?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await page.route('**/enquiries/summary*', (route) => route.abort());
+  await openEnquiriesTab(page, api, await api.signInAsSeeded('operator'));
+  await captureWithText(page, 'Your inbox is empty', 'inbox-empty');
+});
+
+test('thread without data', async ({ page, api }) => {
+  const enquiryId = randomUUID();
+  const failRequests = await deferFailure(page, `${api.url}/enquiries/${enquiryId}`);
+  await openThread(page, api, await api.signIn(), enquiryId);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'thread-loading');
+
+  failRequests();
+  await captureWithText(page, 'Couldn’t load this enquiry', 'thread-error');
+});
+
+test('enquiring again with an unsent draft', async ({ page, api }) => {
+  const session = await api.signInAsSeeded('seeker');
+  const { items } = await api.request<Schema<'EnquiryPage'>>('GET', '/enquiries?status=expired', { session });
+  const drafts = Object.fromEntries(items.map(({ id }) => [id, 'We could also start in March.']));
+  const failRequests = await deferFailure(page, `${api.url}/spaces/*`);
+  await openApp(page, api, {
+    session,
+    path: `/app/enquiries/${items[0]?.id}`,
+    stores: { drafts: { drafts } },
+  });
+  await captureWithText(page, /^Expired after/, 'thread-expired-draft');
+
+  await clickButton(page, 'Enquire again');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'enquiry-form-loading');
+
+  failRequests();
+  await captureWithText(page, 'Couldn’t load this space', 'enquiry-form-error');
 });
