@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
@@ -12,9 +13,17 @@ function areVisibleImagesLoaded() {
   });
 }
 
-/** Writes screenshots/<width>/<name>.png once the photos have loaded. */
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+}
+
+/** Writes screenshots/<width>/<name>.png once the photos have loaded, and scans the screen with axe. */
 export async function captureScreen(page: Page, name: string) {
   await expect.poll(() => page.evaluate(areVisibleImagesLoaded)).toBe(true);
   const path = `${OUTPUT_DIRECTORY}/${page.viewportSize()?.width}/${name}.png`;
   await page.screenshot({ path, animations: 'disabled' });
+  expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
 }

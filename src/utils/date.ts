@@ -41,7 +41,7 @@ export function addToCalendarDate(calendarDate: string, duration: Duration): str
 }
 
 /** Returns 0 when `calendarDate` is today in India and 1 when it is yesterday. */
-export function countDaysSince(calendarDate: string): number {
+function countDaysSince(calendarDate: string): number {
   return differenceInCalendarDays(parseCalendarDate(getTodayInIndia()), parseCalendarDate(calendarDate));
 }
 
