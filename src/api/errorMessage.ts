@@ -1,4 +1,5 @@
-import { formatDistanceStrict, secondsToMilliseconds } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 
 import { i18n } from '@/i18n';
 

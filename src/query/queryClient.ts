@@ -1,5 +1,5 @@
 import { QueryClient, type QueryState } from '@tanstack/react-query';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { hasErrorCode } from '@/api/errors';
 

@@ -1,4 +1,9 @@
-import { add, addMinutes, differenceInCalendarDays, format, parseISO, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 // India has no daylight saving time, and named time zones need Intl polyfills on Hermes.
 const INDIA_UTC_OFFSET_MINUTES = 330;

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Schema } from '@/api/types';
 import type { PendingMessage } from '@/store/pendingMessage.store';

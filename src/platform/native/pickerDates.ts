@@ -1,4 +1,5 @@
-import { clamp, endOfDay } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import { parseCalendarDate } from '@/utils/date';
 
