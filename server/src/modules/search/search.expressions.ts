@@ -3,7 +3,6 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Coordinates } from '../cities/coordinates.js';
 import { DEFAULT_TEAM_SIZE } from '../spaces/pricing.js';
-import type { Amenity } from '../spaces/space.schemas.js';
 import type { SearchQuery } from './search.schemas.js';
 
 type Condition = RawBuilder<SqlBool>;

@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Coordinates } from '../cities/coordinates.js';
