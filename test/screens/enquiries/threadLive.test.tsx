@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '@/api/types';
 import { queryClient } from '@/query/queryClient';
