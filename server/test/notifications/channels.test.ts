@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { insertIdentity } from '../../src/modules/users/identity.repository.js';
 import { postClose, postEnquiry, postMessage } from '../support/enquiries.js';
 import { runAllJobs, runQueuedJobs } from '../support/jobs.js';
 import {
@@ -36,6 +37,20 @@ describe('a new enquiry', () => {
       expect(await listChannels(operator)).toEqual(expectedChannels);
     },
   );
+
+  it("goes to the operator's newest e-mail address", async () => {
+    const { operator } = await createQueuedFixture();
+    clock.advanceTime({ minutes: 1 });
+    await insertIdentity(database, {
+      userId: operator.id,
+      identifier: 'new@example.com',
+      createdAt: clock.getNow(),
+    });
+
+    await runQueuedJobs();
+
+    expect(mailer.sentEmails).toMatchObject([{ to: 'new@example.com' }]);
+  });
 
   it('does not notify the seeker', async () => {
     const { seeker } = await createQueuedFixture();

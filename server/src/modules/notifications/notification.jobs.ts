@@ -1,8 +1,10 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { QueuedJob } from '../../jobs/job.js';
+import { getIdentityKind } from '../auth/identifier.js';
 import { buildAppLink } from '../links/appLinks.js';
 import { listIdentities } from '../users/identity.repository.js';
 import type { Identity } from '../users/user.schemas.js';
+import { getNotificationAddress } from '../users/user.service.js';
 import { findRelevantEntry } from './notification.repository.js';
 import { type EnquiryNotification, enquiryNotificationSchema } from './notification.schemas.js';
 import { buildNotificationEmail } from './notificationEmail.js';
@@ -17,7 +19,7 @@ async function sendPush(
   if (entry?.recipientId) await pushGateway.sendPush(entry.recipientId, notification);
 }
 
-/** Addresses one sign-in identity of the recipient: the oldest of the first of `kinds` that it has. */
+/** Sends to the recipient's address of the first of `kinds` for which it has a sign-in identity. */
 async function sendToIdentity(
   { database, config, mailer, smsGateway }: Dependencies,
   notification: EnquiryNotification,
@@ -27,15 +29,15 @@ async function sendToIdentity(
   if (!entry?.recipientId) return;
 
   const identities = await listIdentities(database, entry.recipientId);
-  const [identity] = kinds.flatMap((kind) => identities.filter((candidate) => candidate.kind === kind));
-  if (!identity) return;
+  const address = kinds.map((kind) => getNotificationAddress(identities, kind)).find(Boolean);
+  if (!address) return;
 
   const context = { ...notification, ...entry };
   const threadUrl = buildAppLink(config.publicBaseUrl, 'enquiries', notification.enquiryId);
-  if (identity.kind === 'email') {
-    await mailer.sendEmail(buildNotificationEmail(identity.identifier, context, threadUrl));
+  if (getIdentityKind(address) === 'email') {
+    await mailer.sendEmail(buildNotificationEmail(address, context, threadUrl));
   } else {
-    await smsGateway.sendSms(buildNotificationSms(identity.identifier, context, threadUrl));
+    await smsGateway.sendSms(buildNotificationSms(address, context, threadUrl));
   }
 }
 
