@@ -3,9 +3,9 @@ import { uniq } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { CriteriaContext } from '../../gateways/llmClient.js';
-import { createNotFoundError, createValidationError } from '../../http/apiError.js';
+import { createNotFoundError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
-import { listLocalities } from '../cities/city.service.js';
+import { getRequestedCity, listLocalities } from '../cities/city.service.js';
 import { findTurnRow } from './assistant.repository.js';
 import type { Criteria, TurnRequest } from './assistant.schemas.js';
 import { createDefaultCriteria, refineCriteria } from './criteria.js';
@@ -32,11 +32,8 @@ export async function getBaseCriteria(
   userId: string,
   { cityId, plan, previousTurnId }: TurnRequest,
 ): Promise<Criteria> {
-  const cities = await listCityRows(database);
-  if (!cities.some(({ id }) => id === cityId)) {
-    throw createValidationError({ cityId: `must be the id of a city, received ${cityId}` });
-  }
-  if (!previousTurnId) return createDefaultCriteria(cityId, plan);
+  const city = getRequestedCity(await listCityRows(database), cityId);
+  if (!previousTurnId) return createDefaultCriteria(city.id, plan);
 
   const previousTurn = await findTurnRow(database, userId, previousTurnId);
   if (!previousTurn) throw createNotFoundError('assistant turn', previousTurnId);

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import { ApiError, createNotFoundError } from '../../http/apiError.js';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/apiError.js';
 import { listCitiesWithSpaceCount, listCityRows, listLocalityRows } from './city.repository.js';
 import type { City, CityRow, Locality } from './city.schemas.js';
 import { filterCitiesByName } from './cityName.js';
@@ -9,6 +9,17 @@ import { isNearCity, MAX_CITY_DISTANCE_KM, selectNearestCity } from './proximity
 export function getCityById(cities: readonly CityRow[], cityId: string): CityRow {
   const city = cities.find(({ id }) => id === cityId);
   if (!city) throw createNotFoundError('city', cityId);
+  return city;
+}
+
+/** For an id that a request holds in `fieldName`: an unknown one is invalid input, not a missing resource. */
+export function getRequestedCity(
+  cities: readonly CityRow[],
+  cityId: string | undefined,
+  fieldName = 'cityId',
+): CityRow {
+  const city = cities.find(({ id }) => id === cityId);
+  if (!city) throw createValidationError({ [fieldName]: `must be the id of a city, received ${cityId}` });
   return city;
 }
 

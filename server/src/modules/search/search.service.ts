@@ -1,8 +1,8 @@
 import type { Database } from '../../db/database.js';
-import { createValidationError } from '../../http/apiError.js';
 import { buildPage } from '../../http/pagination.js';
 import { listCityRows } from '../cities/city.repository.js';
 import type { CityRow } from '../cities/city.schemas.js';
+import { getRequestedCity } from '../cities/city.service.js';
 import type { Coordinates } from '../cities/coordinates.js';
 import {
   type DistanceOrigin,
@@ -24,9 +24,7 @@ function getSearchOrigin(cities: readonly CityRow[], query: SearchQuery): Distan
   if (bounds && !cityId) {
     return getDeviceOrigin(query) ?? getDistanceOrigin(selectNearestCity(cities, getMidpoint(bounds)), query);
   }
-  const city = cities.find(({ id }) => id === cityId);
-  if (!city) throw createValidationError({ cityId: `must be the id of a city, received ${cityId}` });
-  return getDistanceOrigin(city, query);
+  return getDistanceOrigin(getRequestedCity(cities, cityId), query);
 }
 
 async function listRelaxations(database: Database, query: SearchQuery): Promise<Relaxation[]> {

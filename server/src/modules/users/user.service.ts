@@ -2,8 +2,9 @@ import type { Selectable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { IdentityKind, Users } from '../../db/schema.js';
-import { ApiError, createNotFoundError, createValidationError } from '../../http/apiError.js';
+import { ApiError, createNotFoundError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
+import { getRequestedCity } from '../cities/city.service.js';
 import { listIdentities } from './identity.repository.js';
 import { findUserRow, lockUserRow, updateUserRow } from './user.repository.js';
 import type { Identity, ProfileChanges, User } from './user.schemas.js';
@@ -27,18 +28,14 @@ export async function lockUser(transaction: Database, userId: string): Promise<S
   return userRow;
 }
 
-async function assertValidDefaultCity(database: Database, cityId: string): Promise<void> {
-  const cities = await listCityRows(database);
-  if (cities.some(({ id }) => id === cityId)) return;
-  throw createValidationError({ defaultCityId: `must identify a city, received ${cityId}` });
-}
-
 export async function updateProfile(
   database: Database,
   userId: string,
   changes: ProfileChanges,
 ): Promise<User> {
-  if (changes.defaultCityId) await assertValidDefaultCity(database, changes.defaultCityId);
+  if (changes.defaultCityId) {
+    getRequestedCity(await listCityRows(database), changes.defaultCityId, 'defaultCityId');
+  }
   if (Object.keys(changes).length > 0) await updateUserRow(database, userId, changes);
   return getUser(database, userId);
 }
