@@ -1,6 +1,6 @@
 import type { CriteriaContext } from '../../src/gateways/llmClient.js';
 import { matchLocalities } from '../../src/modules/assistant/locations.js';
-import { normalizeName } from '../../src/modules/cities/cityName.js';
+import { normalizeName } from '../../src/utils/name.js';
 import { SEED_CITIES } from '../seed/cities.js';
 import { replaceNumberWords } from './numberWords.js';
 import { AMENITY_PATTERNS, PLAN_PATTERNS, TYPE_PATTERNS } from './vocabulary.js';

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 
 import type { StatedCriteria } from '../../gateways/llmClient.js';
+import { normalizeName } from '../../utils/name.js';
 import type { CityRow } from '../cities/city.schemas.js';
-import { normalizeName } from '../cities/cityName.js';
 
 /** Shorter names that share their consonants are often different locations, such as Thane and Theni. */
 const MIN_VARIANT_LENGTH = 7;

@@ -1,14 +1,7 @@
+import { normalizeName } from '../../utils/name.js';
 import type { CityRow } from './city.schemas.js';
 
 type NamedCity = Pick<CityRow, 'name' | 'formerNames'>;
-
-/** Drops letter case, spacing and punctuation, so that "M.G. Road" equals "mg road". */
-export function normalizeName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
 
 function listNormalizedNames(city: NamedCity): string[] {
   return [city.name, ...city.formerNames].map(normalizeName);

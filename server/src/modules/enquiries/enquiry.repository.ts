@@ -1,7 +1,7 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import type { DB, Enquiries, SpaceStatus } from '../../db/schema.js';
+import type { DB, Enquiries } from '../../db/schema.js';
 import {
   buildExpiryDueCondition,
   buildOverdueCondition,
@@ -104,13 +104,4 @@ export async function updateEnquiry(
   changes: EnquiryChanges,
 ): Promise<void> {
   await transaction.updateTable('enquiries').set(changes).where('id', '=', enquiryId).execute();
-}
-
-export async function getSpaceStatus(database: Database, spaceId: string): Promise<SpaceStatus> {
-  const space = await database
-    .selectFrom('spaces')
-    .select('status')
-    .where('id', '=', spaceId)
-    .executeTakeFirstOrThrow();
-  return space.status;
 }

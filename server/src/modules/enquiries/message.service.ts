@@ -3,9 +3,10 @@ import { createNotFoundError, createValidationError } from '../../http/apiError.
 import { buildPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/job.js';
 import { enqueueEnquiryNotifications } from '../notifications/notification.service.js';
+import { getSpaceStatus } from '../spaces/space.repository.js';
 import { lockUser } from '../users/user.service.js';
 import { emitEnquiryChanges } from './enquiry.events.js';
-import { type EnquiryChanges, getSpaceStatus, type LockedEnquiry } from './enquiry.repository.js';
+import type { EnquiryChanges, LockedEnquiry } from './enquiry.repository.js';
 import { getNextStatus } from './enquiryStatus.js';
 import { assertSpaceIsLive } from './enquiryValidation.js';
 import {

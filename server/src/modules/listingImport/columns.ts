@@ -1,4 +1,4 @@
-import { normalizeName } from '../cities/cityName.js';
+import { normalizeName } from '../../utils/name.js';
 
 const ALIASES_BY_COLUMN = {
   operator: ['Operator e-mail', 'Operator phone'],

@@ -1,9 +1,10 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { normalizeName } from '../../utils/name.js';
 import { identifierSchema } from '../auth/identifier.js';
 import type { CityRow } from '../cities/city.schemas.js';
-import { findCityByName, normalizeName } from '../cities/cityName.js';
+import { findCityByName } from '../cities/cityName.js';
 import {
   createCitySchema,
   listingCodeSchema,

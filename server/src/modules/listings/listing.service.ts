@@ -5,7 +5,7 @@ import { createNotFoundError, createValidationError } from '../../http/apiError.
 import { listCityRows } from '../cities/city.repository.js';
 import { getCityById } from '../cities/city.service.js';
 import { isNearCity, MAX_CITY_DISTANCE_KM } from '../cities/proximity.js';
-import { lockSpace } from '../reviews/review.repository.js';
+import { lockSpace } from '../spaces/space.repository.js';
 import { lockUserRow } from '../users/user.repository.js';
 import {
   findIdenticalDraftId,

@@ -3,8 +3,8 @@
 import { z } from 'zod';
 
 import { createTextSchema } from '../../http/common.schemas.js';
+import { normalizeName } from '../../utils/name.js';
 import { parseTypedAmount } from '../../utils/typedAmount.js';
-import { normalizeName } from '../cities/cityName.js';
 
 /** Digits that are ungrouped, in Indian groups or in thousands. Three decimals could be a thousands group. */
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d?(,\d\d)*,\d{3}|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/;

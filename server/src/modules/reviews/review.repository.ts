@@ -69,11 +69,6 @@ export function updateReviewStatus(
     .executeTakeFirst();
 }
 
-/** Serialises the transactions that change one space's reviews. */
-export async function lockSpace(transaction: Database, spaceId: string): Promise<void> {
-  await transaction.selectFrom('spaces').select('id').where('id', '=', spaceId).forNoKeyUpdate().execute();
-}
-
 /** Call `lockSpace` first: an update that waits for the row lock itself would average an old snapshot. */
 export async function recomputeRating(transaction: Database, spaceId: string): Promise<void> {
   await sql`

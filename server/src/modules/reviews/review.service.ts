@@ -4,13 +4,13 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../http/apiError.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import type { TimePageQuery } from '../../http/timeCursor.js';
+import { lockSpace } from '../spaces/space.repository.js';
 import { assertSpaceIsVisible } from '../spaces/space.service.js';
 import { formatAuthorName } from './authorName.js';
 import {
   getEligibility,
   insertReview,
   listVisibleReviewRows,
-  lockSpace,
   recomputeRating,
   type ReviewRow,
   updateReviewStatus,

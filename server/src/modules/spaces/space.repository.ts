@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import type { SpaceStatus } from '../../db/schema.js';
 import { buildCanReview } from '../reviews/eligibility.js';
 import { buildPlanOptionList, type OptionCriteria, type PlanOptionRow } from './planOption.repository.js';
 import type { SpaceDetail, SpaceViewer } from './space.schemas.js';
@@ -68,4 +69,18 @@ export async function filterVisibleSpaceIds(database: Database, spaceIds: string
     .where('status', '!=', 'draft')
     .execute();
   return spaces.map(({ id }) => id);
+}
+
+export async function getSpaceStatus(database: Database, spaceId: string): Promise<SpaceStatus> {
+  const space = await database
+    .selectFrom('spaces')
+    .select('status')
+    .where('id', '=', spaceId)
+    .executeTakeFirstOrThrow();
+  return space.status;
+}
+
+/** Serialises the transactions that change one space, its options or its reviews. */
+export async function lockSpace(transaction: Database, spaceId: string): Promise<void> {
+  await transaction.selectFrom('spaces').select('id').where('id', '=', spaceId).forNoKeyUpdate().execute();
 }
