@@ -21,9 +21,9 @@ const BOUNDS = serializeValues(['-90,-180,90,180', '90,180,-90,-180', '0,0,5e-32
 const NESTED_ARRAYS = '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH);
 const WRONG_TYPES = ['true', '["a","b"]', '{"__proto__":{"length":1},"toString":0}', NESTED_ARRAYS];
 
-// A cursor encodes a sort key, in one of these three shapes.
+// A cursor encodes a sort key, in one of these two shapes.
 const CURSORS = [...NUMBERS, ...INSTANTS, ...DATES, '"a\\u0000b"', '"\\ud800"', 'null']
-  .flatMap((json) => [json, `[${json},${UNKNOWN_ID}]`, `{"epochMs":${json},"id":${UNKNOWN_ID}}`])
+  .flatMap((json) => [json, `[${json},${UNKNOWN_ID}]`])
   .map((sortKey) => `"${Buffer.from(sortKey).toString('base64url')}"`);
 
 const VALUES_BY_NAME = { cursor: CURSORS, bounds: BOUNDS };

@@ -9,7 +9,8 @@ import {
   roleSchema,
   timestampSchema,
 } from '../../http/common.schemas.js';
-import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { timePageQuerySchema } from '../../http/timeCursor.js';
 import {
   durationSchema,
   spaceStatusSchema,
@@ -20,7 +21,6 @@ import {
 const MAX_MESSAGE_LENGTH = 1000;
 const MAX_CONTACT_NAME_LENGTH = 100;
 const MAX_CLOSE_REASON_LENGTH = 500;
-const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 const enquiryStatusSchema = z.enum(['sent', 'replied', 'closed', 'expired']).meta({ id: 'EnquiryStatus' });
 
@@ -44,8 +44,7 @@ export const enquiryListQuerySchema = z.object({
   status: createCommaListSchema(enquiryStatusSchema).optional(),
   spaceId: idSchema.optional(),
   needsReply: z.stringbool().optional().describe('`true` keeps those that need a reply, longest wait first'),
-  cursor: createCursorSchema(z.object({ epochMs: z.int().min(0).max(MAX_EPOCH_MS), id: idSchema })),
-  limit: limitSchema,
+  ...timePageQuerySchema.shape,
 });
 
 const enquirySpaceSchema = z

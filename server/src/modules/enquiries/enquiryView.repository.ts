@@ -88,10 +88,6 @@ export async function listEnquiryRows(
   if (status?.length) query = query.where(buildStatusCondition(status, now));
   if (spaceId) query = query.where('spaceId', '=', spaceId);
   if (needsReply) query = query.where(buildNeedsReplyCondition(now));
-  if (cursor) {
-    query = query.where((eb) =>
-      eb(eb.refTuple(column, 'id'), cursorOperator, eb.tuple(new Date(cursor.epochMs), cursor.id)),
-    );
-  }
-  return buildPage(await query.execute(), limit, (row) => ({ epochMs: row[column]?.getTime(), id: row.id }));
+  if (cursor) query = query.where((eb) => eb(eb.refTuple(column, 'id'), cursorOperator, eb.tuple(...cursor)));
+  return buildPage(await query.execute(), limit, (row) => [row[column], row.id]);
 }
