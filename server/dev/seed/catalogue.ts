@@ -1,8 +1,7 @@
-import { chunk, meanBy, round, sumBy } from 'es-toolkit';
-import type { InsertObject } from 'kysely';
+import { mean, round, sumBy } from 'es-toolkit';
 
+import { insertRows } from '../../src/db/bulkInsert.js';
 import type { Database } from '../../src/db/database.js';
-import type { DB } from '../../src/db/schema.js';
 import { SEED_CITIES } from './cities.js';
 import type { PhotoUrls } from './photos.js';
 import { generateReviews } from './reviews.js';
@@ -13,19 +12,8 @@ interface CatalogueContext extends SeedContext {
   photoUrls: PhotoUrls;
 }
 
-// PostgreSQL takes at most 65,535 parameters in a statement.
-const ROWS_PER_INSERT = 2000;
 const REVIEWER_COUNT = 130;
 const APPROXIMATE_MAX_REVIEW_COUNT = 100_000;
-
-export async function insertRows<Table extends keyof DB>(
-  database: Database,
-  table: Table,
-  rows: InsertObject<DB, Table>[],
-): Promise<void> {
-  for (const rowChunk of chunk(rows, ROWS_PER_INSERT))
-    await database.insertInto(table).values(rowChunk).execute();
-}
 
 async function insertReviewers({ database, faker, now }: CatalogueContext): Promise<string[]> {
   const reviewers = Array.from({ length: REVIEWER_COUNT }, () => ({
@@ -52,30 +40,16 @@ async function insertSpaces(
     const { space, planOptions } = generateSpace(faker, position, photoUrls);
     const reviewCount = Math.round(reviewerIds.length * faker.number.float() ** 2.5);
     const reviews = generateReviews(faker, space, faker.helpers.arrayElements(reviewerIds, reviewCount), now);
-    const ratingAvg =
-      reviewCount === 0
-        ? 0
-        : round(
-            meanBy(reviews, (review) => review.rating),
-            2,
-          );
+    const ratings = reviews.map((review) => review.rating);
+    const ratingAvg = reviewCount === 0 ? 0 : round(mean(ratings), 2);
     return { space: { ...space, ratingAvg, ratingCount: reviewCount }, planOptions, reviews };
   });
-  await insertRows(
-    database,
-    'spaces',
-    listings.map((listing) => listing.space),
-  );
-  await insertRows(
-    database,
-    'planOptions',
-    listings.flatMap((listing) => listing.planOptions),
-  );
-  await insertRows(
-    database,
-    'reviews',
-    listings.flatMap((listing) => listing.reviews),
-  );
+  const spaces = listings.map((listing) => listing.space);
+  const planOptions = listings.flatMap((listing) => listing.planOptions);
+  const reviews = listings.flatMap((listing) => listing.reviews);
+  await insertRows(database, 'spaces', spaces);
+  await insertRows(database, 'planOptions', planOptions);
+  await insertRows(database, 'reviews', reviews);
 }
 
 /** Inserts `spaceCount` invented spaces with their options and reviews, and one operator for each city. */

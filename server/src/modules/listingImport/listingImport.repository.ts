@@ -1,12 +1,10 @@
-import { chunk, groupBy, mapKeys, snakeCase, uniq } from 'es-toolkit';
+import { groupBy, mapKeys, snakeCase, uniq } from 'es-toolkit';
 import { type NotNull, sql } from 'kysely';
 
+import { insertRows } from '../../db/bulkInsert.js';
 import type { Database } from '../../db/database.js';
 import type { Amenity } from '../spaces/space.schemas.js';
 import type { Change, ListingRecord, OptionRecord, StoredListing } from './changes.js';
-
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 2000;
 
 export async function getOperatorIdByIdentifier(database: Database): Promise<Map<string, string>> {
   const identities = await database
@@ -48,15 +46,7 @@ export async function insertDraftSpaces(transaction: Database, listings: Listing
     cityId: city,
     status: 'draft' as const,
   }));
-  for (const batch of chunk(spaces, INSERT_BATCH_SIZE)) {
-    await transaction.insertInto('spaces').values(batch).execute();
-  }
-}
-
-export async function insertPlanOptions(transaction: Database, options: OptionRecord[]): Promise<void> {
-  for (const batch of chunk(options, INSERT_BATCH_SIZE)) {
-    await transaction.insertInto('planOptions').values(batch).execute();
-  }
+  await insertRows(transaction, 'spaces', spaces);
 }
 
 function getDatabaseColumnName(columnName: string): string {

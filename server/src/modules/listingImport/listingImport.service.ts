@@ -1,5 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { insertRows } from '../../db/bulkInsert.js';
 import type { Database } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { listCityRows } from '../cities/city.repository.js';
@@ -8,7 +9,6 @@ import { ImportError } from './importError.js';
 import {
   getOperatorIdByIdentifier,
   insertDraftSpaces,
-  insertPlanOptions,
   listStoredListings,
   updateRecords,
 } from './listingImport.repository.js';
@@ -36,7 +36,7 @@ async function applyChanges(transaction: Database, listingChanges: ListingChange
   const optionChanges = listingChanges.flatMap((change) => change.optionChanges);
   await insertDraftSpaces(transaction, listNewRecords(listingChanges));
   await updateRecords(transaction, 'spaces', listingChanges.filter(isUpdate));
-  await insertPlanOptions(transaction, listNewRecords(optionChanges));
+  await insertRows(transaction, 'planOptions', listNewRecords(optionChanges));
   await updateRecords(transaction, 'planOptions', optionChanges.filter(isUpdate));
 }
 
