@@ -19,8 +19,9 @@ function createPreparingClient(client: PoolClient): PostgresPoolClient {
     try {
       return await client.query({ name, text, values });
     } catch (error) {
-      if (error instanceof DatabaseError && error.code === STALE_STATEMENT_ERROR_CODE)
+      if (error instanceof DatabaseError && error.code === STALE_STATEMENT_ERROR_CODE) {
         hasStaleStatement = true;
+      }
       throw error;
     }
   }

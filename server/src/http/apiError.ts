@@ -35,7 +35,7 @@ export const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-export interface ErrorDetails {
+interface ErrorDetails {
   fieldErrors?: Record<string, string>;
   enquiryId?: string;
   retryAfterSeconds?: number;

@@ -7,8 +7,9 @@ import { ApiError } from './apiError.js';
 /** Classifies any thrown value. Express and its middleware report client faults as `HttpError`. */
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (error instanceof URIError)
+  if (error instanceof URIError) {
     return new ApiError('validation_failed', 'path has invalid percent-encoding');
+  }
   if (!createHttpError.isHttpError(error) || error.status >= 500) {
     return new ApiError('internal_error', 'unexpected server error', { cause: error });
   }

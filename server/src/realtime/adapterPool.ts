@@ -2,7 +2,7 @@ import type { Pool, PoolClient } from 'pg';
 
 /**
  * @socket.io/postgres-adapter 0.5 replaces a dropped LISTEN connection without releasing it. Each drop would
- * take a slot from the pool for good and block `pool.end()`. Remove the release once the adapter does it.
+ * leak a pool connection and block `pool.end()`. Remove the release once the adapter does it.
  * `onConnect` runs whenever the adapter has acquired a LISTEN connection.
  */
 export function createAdapterPool(pool: Pool, onConnect: () => void): Pool {

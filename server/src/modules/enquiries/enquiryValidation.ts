@@ -23,8 +23,9 @@ export function assertOptionIsAvailable(
     throw new ApiError('own_space', `the operator of space ${input.spaceId} cannot enquire about it`);
   }
   assertSpaceIsLive(option.spaceId, option.spaceStatus);
-  if (option.isArchived)
+  if (option.isArchived) {
     throw new ApiError('plan_option_unavailable', `plan option ${option.id} is archived`);
+  }
 }
 
 function assertStartDateIsInRange(startDate: string, today: string): void {

@@ -46,7 +46,8 @@ export async function listInboxSpaces(
     .orderBy('name')
     .orderBy('id')
     .limit(limit + 1);
-  if (cursor)
+  if (cursor) {
     query = query.where(sql<boolean>`(name, id) > (select name, id from spaces where id = ${cursor})`);
+  }
   return buildPage(await query.execute(), limit, (space) => space.id);
 }

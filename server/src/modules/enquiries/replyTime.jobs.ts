@@ -13,7 +13,7 @@ export const updateReplyTimeJob: QueuedJob<{ spaceId: string }> = {
   payloadSchema: z.object({ spaceId: z.guid() }),
   run: ({ database }, { spaceId }) =>
     database.transaction().execute(async (transaction) => {
-      await acquireTransactionLock(transaction, `reply_time:${spaceId}`);
+      await acquireTransactionLock(transaction, `reply-time:${spaceId}`);
       await updateMedianReplyHours(transaction, spaceId);
     }),
 };

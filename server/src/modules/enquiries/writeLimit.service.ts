@@ -1,3 +1,5 @@
+import { secondsInDay, secondsInMinute } from 'date-fns/constants';
+
 import type { Database } from '../../db/database.js';
 import { createRateLimitError, type RateLimit } from '../../http/rateLimiter.js';
 import { findRecentEnquiry, findRecentMessage } from './writeLimit.repository.js';
@@ -15,7 +17,7 @@ export const ENQUIRY_LIMIT: WriteLimit = {
   errorCode: 'enquiry_limit_reached',
   description: 'enquiries per user',
   maxCount: 20,
-  windowSeconds: 24 * 60 * 60,
+  windowSeconds: secondsInDay,
   findRecentWrite: findRecentEnquiry,
 };
 
@@ -23,7 +25,7 @@ export const MESSAGE_LIMIT: WriteLimit = {
   errorCode: 'message_limit_reached',
   description: 'messages per user',
   maxCount: 30,
-  windowSeconds: 60,
+  windowSeconds: secondsInMinute,
   findRecentWrite: findRecentMessage,
 };
 

@@ -46,7 +46,7 @@ export function selectEntryDetails(
     ]);
 }
 
-/** Excludes a deleted seeker's enquiry, an erased message and a reminder about a wait that has ended. */
+/** Excludes a deleted seeker's enquiry, an erased message and a reminder that is no longer due. */
 export function buildRelevanceCondition(event: Expression<NotificationEvent>): Expression<boolean> {
   return sql`
     case ${event}
@@ -64,7 +64,7 @@ export function findRelevantEntry(
   { enquiryId, sequence, event, recipientRole }: EnquiryNotification,
 ): Promise<(EntryDetails & { recipientId: string | null }) | undefined> {
   return selectEntryDetails(database)
-    .select((builder) => builder.ref(`enquiries.${recipientRole}Id`).as('recipientId'))
+    .select((eb) => eb.ref(`enquiries.${recipientRole}Id`).as('recipientId'))
     .where('enquiryId', '=', enquiryId)
     .where('sequence', '=', sequence)
     .where(buildRelevanceCondition(sql.val(event)))

@@ -17,8 +17,9 @@ export function listSavedRows(
     .select(['spaceId', 'savedAt', buildSummaryRow(query).as('summary')])
     .where('userId', '=', userId)
     .where('status', '!=', 'draft');
-  if (query.cursor)
+  if (query.cursor) {
     statement = statement.where(sql<boolean>`(saved_at, space_id) < (${sql.join(query.cursor)})`);
+  }
   return statement
     .orderBy('savedAt', 'desc')
     .orderBy('spaceId', 'desc')

@@ -33,10 +33,12 @@ export async function getEstimate(
   { planOptionId, teamSize, duration }: EstimateQuery,
 ): Promise<Estimate> {
   const option = await findPricedOption(database, planOptionId, teamSize);
-  if (option?.spaceId !== spaceId || option.spaceStatus === 'draft')
+  if (option?.spaceId !== spaceId || option.spaceStatus === 'draft') {
     throw createNotFoundError('plan option', planOptionId);
-  if (option.isArchived)
+  }
+  if (option.isArchived) {
     throw new ApiError('plan_option_unavailable', `plan option ${planOptionId} is archived`);
+  }
   assertDurationFitsPlan(duration, option.plan);
   return calculateEstimate(option, duration);
 }
