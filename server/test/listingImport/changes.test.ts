@@ -79,6 +79,7 @@ describe('importing existing listings', () => {
     ['the same row', {}],
     ['blank cells', BLANK_VALUES],
     ['placeholders for a blank cell', { hours: 'N/A', amenities: '-', photos: 'NA' }],
+    ['lists that hold only separators', { amenities: ', ,', photos: ';' }],
     ['keys in another letter case', { listingCode: 'blr-01', label: 'DEDICATED  DESK' }],
     ["the operator's phone in place of the e-mail address", { operator: '98765 43210' }],
   ])('changes nothing for %s', async (_description, overrides) => {

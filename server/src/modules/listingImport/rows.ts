@@ -19,7 +19,8 @@ export interface ImportRow {
 type CellParser = (text: string) => z.ZodSafeParseResult<unknown>;
 type CellResult = { value: unknown } | { problems: string[] };
 
-const BLANK_CELL_PATTERN = /^(?:\p{Pd}+|n\/?a|null)$/iu;
+// A formula that joins blank cells leaves only its separators, which must not clear a list.
+const BLANK_CELL_PATTERN = /^(?:[\p{Pd}\s,;|•]+|n\/?a|null)$/iu;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL)!|#+)$/;
 // A spreadsheet saves only the digits that it shows: 919876543210 becomes 9.19877E+11.
 const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
