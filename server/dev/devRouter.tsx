@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { Database } from '../src/db/database.js';
 import type { Dependencies } from '../src/dependencies.js';
+import { instantSchema } from '../src/http/timeCursor.js';
 import { parseInput } from '../src/http/validation.js';
 import { runScheduledJobs } from '../src/jobs/worker.js';
 import { renderHtmlDocument } from '../src/utils/html.js';
@@ -14,7 +15,7 @@ import { listTestAccounts } from './seed/testAccounts.js';
 
 const LOOPBACK_ADDRESS_PATTERN = /^(::1$|(::ffff:)?127\.)/;
 
-const clockSchema = z.object({ now: z.iso.datetime({ offset: true }).pipe(z.coerce.date()) });
+const clockSchema = z.object({ now: instantSchema });
 
 const requireLoopbackClient: RequestHandler = (request, _response, next) => {
   if (LOOPBACK_ADDRESS_PATTERN.test(request.socket.remoteAddress ?? '')) next();
@@ -25,7 +26,7 @@ const requireLoopbackClient: RequestHandler = (request, _response, next) => {
 async function advanceRateLimitWindows(database: Database, elapsedMs: number): Promise<void> {
   await database
     .updateTable('rateLimits')
-    .set((builder) => ({ expire: builder('expire', '-', Math.max(0, elapsedMs)) }))
+    .set((eb) => ({ expire: eb('expire', '-', Math.max(0, elapsedMs)) }))
     .execute();
 }
 

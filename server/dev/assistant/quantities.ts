@@ -1,6 +1,7 @@
 import type { StatedCriteria } from '../../src/gateways/llmClient.js';
-import { listAmounts, MAGNITUDE_SOURCE } from '../../src/modules/assistant/amounts.js';
+import { listAmounts } from '../../src/modules/assistant/amounts.js';
 import type { Criteria } from '../../src/modules/assistant/assistant.schemas.js';
+import { MAGNITUDE_SOURCE } from '../../src/utils/magnitude.js';
 import { replaceNumberWords } from './numberWords.js';
 
 type Budget = Pick<StatedCriteria, 'budgetMinInr' | 'budgetMaxInr'>;

@@ -1,6 +1,6 @@
-type Role = 'seeker' | 'operator';
+import type { UserRole } from '../../src/db/schema.js';
 
-export type SampleStep = { hoursAgo: number; role: Role } & ({ message: string } | { closeReason: string });
+type SampleStep = { hoursAgo: number; role: UserRole } & ({ message: string } | { closeReason: string });
 
 export interface SampleEnquiry {
   /** Absent for the test seeker's own enquiries. */

@@ -1,12 +1,10 @@
+import { applyMagnitude, MAGNITUDE_SOURCE } from './magnitude.js';
+
 const CURRENCY_PREFIX_PATTERN = /^(?:₹|inr|rs)\.?\s?/;
 const CURRENCY_SUFFIX_PATTERN = /\s?(?:\/-)?\s?(?:₹|inr|rs\.?|rupees)?\s?(?:only)?$/;
-const SCALED_AMOUNT_PATTERN = /^(\d+(?:\.\d+)?)\s?([a-z]+?)s?$/;
+const SCALED_AMOUNT_PATTERN = new RegExp(String.raw`^(\d+(?:\.\d+)?)\s?(${MAGNITUDE_SOURCE})s?$`);
 // Indian or international grouping. Three decimals are refused, because "8.500" can mean 8500.
 const PLAIN_AMOUNT_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.\d{1,2})?$/;
-
-const EXPONENT_BY_UNIT = new Map(
-  Object.entries({ k: 3, thousand: 3, l: 5, lac: 5, lakh: 5, cr: 7, crore: 7 }),
-);
 
 /** Reads "₹8,500", "Rs. 1,20,000/-" or "1.2 lakh". Returns undefined unless `text` has exactly one meaning. */
 export function parseTypedAmount(text: string): number | undefined {
@@ -19,8 +17,6 @@ export function parseTypedAmount(text: string): number | undefined {
     .replace(CURRENCY_SUFFIX_PATTERN, '');
   if (PLAIN_AMOUNT_PATTERN.test(amountText)) return Number(amountText.replace(/[,' ]/g, ''));
 
-  const [, significand, unit = ''] = SCALED_AMOUNT_PATTERN.exec(amountText) ?? [];
-  const exponent = EXPONENT_BY_UNIT.get(unit);
-  // Exponent notation is exact where multiplication is not: 1.1 * 1e5 is 110000.00000000001.
-  return exponent === undefined ? undefined : Number(`${significand}e${exponent}`);
+  const [, significand, magnitude] = SCALED_AMOUNT_PATTERN.exec(amountText) ?? [];
+  return significand && magnitude ? applyMagnitude(significand, magnitude) : undefined;
 }

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
 import { type NumberedPage, PAGE_SIZE } from '../../db/numberedPage.js';
-import { formatNumber } from '../format.js';
+import { formatNumber } from '../../utils/number.js';
 import { buildUrl } from '../paths.js';
 import { EmptyState } from './EmptyState.js';
 import type { ListLocation } from './filters.js';

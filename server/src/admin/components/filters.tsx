@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from 'preact';
 
+import { formatNumber } from '../../utils/number.js';
 import { MAX_QUERY_LENGTH } from '../filter.schemas.js';
-import { formatNumber } from '../format.js';
 import { buildUrl } from '../paths.js';
 import { type Choices, Options } from './fields.js';
 import { Icon } from './Icon.js';

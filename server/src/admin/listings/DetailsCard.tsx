@@ -2,8 +2,8 @@ import type { VNode } from 'preact';
 
 import type { Listing } from '../../modules/listings/listing.repository.js';
 import { AMENITY_LABELS } from '../../modules/spaces/space.labels.js';
+import { formatCount } from '../../utils/number.js';
 import { Card } from '../components/Card.js';
-import { formatCount } from '../format.js';
 import { getListingPath } from '../paths.js';
 
 export function DetailsCard({ listing }: { listing: Listing }): VNode {

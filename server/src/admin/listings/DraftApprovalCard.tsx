@@ -2,8 +2,8 @@ import type { VNode } from 'preact';
 import { useId } from 'preact/hooks';
 
 import type { ListingFilter } from '../../modules/listings/listingSearch.repository.js';
+import { formatCount } from '../../utils/number.js';
 import { ConfirmationPopover } from '../components/ConfirmationPopover.js';
-import { formatCount } from '../format.js';
 import { buildUrl, LISTINGS_PATH } from '../paths.js';
 
 interface DraftApprovalCardProps {

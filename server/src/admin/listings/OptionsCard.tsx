@@ -3,9 +3,9 @@ import type { VNode } from 'preact';
 import type { Listing, ListingOption } from '../../modules/listings/listing.repository.js';
 import { PLAN_LABELS } from '../../modules/listings/listing.schemas.js';
 import { formatInr } from '../../utils/currency.js';
+import { formatCount } from '../../utils/number.js';
 import { Card } from '../components/Card.js';
 import { DestructiveAction } from '../components/DestructiveAction.js';
-import { formatCount } from '../format.js';
 import { getListingPath } from '../paths.js';
 
 function OptionItem({ option }: { option: ListingOption }): VNode {

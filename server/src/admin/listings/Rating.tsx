@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
+import { formatCount } from '../../utils/number.js';
 import { Icon } from '../components/Icon.js';
-import { formatCount } from '../format.js';
 
 export function Rating({ listing }: { listing: { ratingAvg: number; ratingCount: number } }): VNode {
   if (listing.ratingCount === 0) return <p class="rating caption">No rating yet</p>;

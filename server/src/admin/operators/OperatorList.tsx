@@ -2,11 +2,12 @@ import type { VNode } from 'preact';
 
 import type { NumberedPage } from '../../db/numberedPage.js';
 import type { OperatorProfile, OperatorRow } from '../../modules/operators/operator.repository.js';
+import { formatNumber } from '../../utils/number.js';
 import { Badge } from '../components/Badge.js';
 import { EmptyState } from '../components/EmptyState.js';
 import type { ListLocation } from '../components/filters.js';
 import { PagedList } from '../components/PagedList.js';
-import { formatDate, formatIdentifier, formatNumber } from '../format.js';
+import { formatDate, formatIdentifier } from '../format.js';
 import { OPERATORS_PATH } from '../paths.js';
 
 export const OPERATOR_SEARCH_PLACEHOLDER = 'Name, mobile or e-mail';

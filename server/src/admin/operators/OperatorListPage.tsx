@@ -2,11 +2,11 @@ import type { VNode } from 'preact';
 
 import type { NumberedPage } from '../../db/numberedPage.js';
 import type { OperatorFilter, OperatorRow } from '../../modules/operators/operator.repository.js';
+import { formatCount } from '../../utils/number.js';
 import { SearchForm, StatusTabs } from '../components/filters.js';
 import { Icon } from '../components/Icon.js';
 import { Layout } from '../components/Layout.js';
 import { PageHeading } from '../components/PageHeading.js';
-import { formatCount } from '../format.js';
 import { buildUrl, LISTINGS_PATH, OPERATORS_PATH } from '../paths.js';
 import { OPERATOR_SEARCH_PLACEHOLDER, OperatorList } from './OperatorList.js';
 

@@ -4,6 +4,7 @@ import type { NumberedPage } from '../../db/numberedPage.js';
 import type { Listing } from '../../modules/listings/listing.repository.js';
 import type { ModerationRow, ReviewFilter } from '../../modules/reviews/moderation.repository.js';
 import { getIndiaDate } from '../../utils/indiaTime.js';
+import { formatCount } from '../../utils/number.js';
 import { Badge } from '../components/Badge.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { AppliedFilter, FilterSelect, SearchForm, StatusTabs } from '../components/filters.js';
@@ -11,7 +12,7 @@ import { Icon } from '../components/Icon.js';
 import { Layout } from '../components/Layout.js';
 import { PagedList } from '../components/PagedList.js';
 import { PageHeading } from '../components/PageHeading.js';
-import { formatCount, formatDate } from '../format.js';
+import { formatDate } from '../format.js';
 import { buildUrl, getListingPath, LISTINGS_PATH, REVIEWS_PATH } from '../paths.js';
 
 const RATINGS = [1, 2, 3, 4, 5];

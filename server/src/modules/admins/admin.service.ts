@@ -8,7 +8,6 @@ import { sendCode, verifyCode } from '../auth/code.service.js';
 import {
   type Admin,
   deleteAdminSession,
-  deleteExpiredAdminSessions,
   findAdminByEmail,
   findAdminBySession,
   insertAdminSession,
@@ -51,7 +50,6 @@ export async function signInAdmin(dependencies: Dependencies, email: string, cod
 
   const token = generateToken();
   const expiresAt = addHours(clock.getNow(), SESSION_LIFETIME_HOURS);
-  await deleteExpiredAdminSessions(database, clock.getNow());
   await insertAdminSession(database, { adminId: admin.id, tokenHash: hashToken(token), expiresAt });
   return token;
 }

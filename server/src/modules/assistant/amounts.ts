@@ -1,22 +1,10 @@
-export interface Amount {
+import { applyMagnitude, MAGNITUDE_SOURCE } from '../../utils/magnitude.js';
+
+interface Amount {
   value: number;
   /** True with a rupee marker or a magnitude, as in "Rs 500" or "25k". */
   isCurrency: boolean;
 }
-
-const MULTIPLIER_BY_MAGNITUDE: Record<string, number> = {
-  k: 1e3,
-  thousand: 1e3,
-  hazar: 1e3,
-  hazaar: 1e3,
-  l: 1e5,
-  lac: 1e5,
-  lakh: 1e5,
-  cr: 1e7,
-  crore: 1e7,
-};
-
-export const MAGNITUDE_SOURCE = Object.keys(MULTIPLIER_BY_MAGNITUDE).join('|');
 
 const AMOUNT_PATTERN = new RegExp(
   [
@@ -32,11 +20,9 @@ const AMOUNT_PATTERN = new RegExp(
 export function listAmounts(text: string): Amount[] {
   return [...text.toLowerCase().matchAll(AMOUNT_PATTERN)].map(({ groups = {} }) => {
     const { prefix, digits = '', magnitude = '', suffix } = groups;
-    const number = Number(digits.replaceAll(',', ''));
-    const multiplier = MULTIPLIER_BY_MAGNITUDE[magnitude];
     return {
-      value: multiplier ? Math.round(number * multiplier) : number,
-      isCurrency: Boolean(prefix ?? multiplier ?? suffix),
+      value: applyMagnitude(digits.replaceAll(',', ''), magnitude),
+      isCurrency: Boolean(prefix || magnitude || suffix),
     };
   });
 }

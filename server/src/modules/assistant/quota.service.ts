@@ -2,10 +2,9 @@ import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../http/apiError.js';
 import { createRateLimitError, type RateLimit } from '../../http/rateLimiter.js';
 import { getIndiaDate, getIndiaMidnight } from '../../utils/indiaTime.js';
-import { lockUserRow } from '../users/user.repository.js';
+import { lockUser } from '../users/user.service.js';
 import { countTurnsSince, insertTurnRow, type TurnRow } from './assistant.repository.js';
 
 const TURN_LIMIT: RateLimit = {
@@ -49,8 +48,7 @@ export async function consumeAttempt(
 export async function storeTurnWithinLimit(database: Database, userId: string, row: TurnRow): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // The row lock serialises the count and the insert of concurrent turns, across instances.
-    const user = await lockUserRow(transaction, userId);
-    if (!user) throw new ApiError('unauthenticated', `user ${userId} was deleted during the turn`);
+    await lockUser(transaction, userId);
     await assertTurnRemains(transaction, userId, row.createdAt);
     await insertTurnRow(transaction, userId, row);
   });

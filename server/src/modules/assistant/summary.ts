@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/number.js';
 import type { Relaxation, SearchFilter } from '../search/search.schemas.js';
 import type { SpaceType } from '../spaces/space.schemas.js';
 import type { Criteria, StoredResult } from './assistant.schemas.js';
@@ -41,7 +42,7 @@ function describeMatches({ criteria, cityName, results, totalCount }: SearchOutc
   const requirement = criteria.budgetMaxInr === undefined ? 'your search' : 'your budget';
   if (totalCount === 1) return `One ${noun} in ${cityName} fits ${requirement}.`;
 
-  const sentence = `${totalCount.toLocaleString('en-IN')} ${noun}s in ${cityName} fit ${requirement}.`;
+  const sentence = `${formatCount(totalCount, noun)} in ${cityName} fit ${requirement}.`;
   return totalCount > results.length ? `${sentence} Here are the top ${results.length}.` : sentence;
 }
 
