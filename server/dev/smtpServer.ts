@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import type { Email } from '../src/gateways/mailer.js';
 import { getListeningPort } from '../src/utils/port.js';
 
-export interface LocalSmtpServer {
+interface LocalSmtpServer {
   port: number;
   url: string;
   stop(): Promise<void>;

@@ -11,7 +11,7 @@ import type { Transcriber } from './gateways/transcriber.js';
 import type { RateLimiter } from './http/rateLimiter.js';
 import type { Realtime } from './realtime/realtime.js';
 
-/** The outside systems, which each entry point builds for itself. */
+/** The external systems, which each entry point builds for itself. */
 export interface Gateways {
   mailer: Mailer;
   smsGateway: SmsGateway;

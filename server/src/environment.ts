@@ -1,9 +1,5 @@
 import { z } from 'zod';
 
-export class ConfigError extends Error {
-  override name = 'ConfigError';
-}
-
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
 /** Validates environment variables. A blank variable counts as missing. */
@@ -19,7 +15,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
     const name = String(issue.path[0]);
     return name in variables ? `${name} is invalid: ${issue.message}` : `${name} is missing`;
   });
-  throw new ConfigError(problems.join('\n'));
+  throw new Error(problems.join('\n'));
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -1,5 +1,4 @@
 import type { Route } from './http/route.js';
-import { searchRoutes } from './modules/search/search.routes.js';
 import { assistantRoutes } from './modules/assistant/assistant.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { cityRoutes } from './modules/cities/city.routes.js';
@@ -10,11 +9,11 @@ import { pushRoutes } from './modules/pushes/push.routes.js';
 import { recentRoutes } from './modules/recent/recent.routes.js';
 import { reviewRoutes } from './modules/reviews/review.routes.js';
 import { savedRoutes } from './modules/saved/saved.routes.js';
+import { searchRoutes } from './modules/search/search.routes.js';
 import { spaceRoutes } from './modules/spaces/space.routes.js';
 import { userRoutes } from './modules/users/user.routes.js';
 
 export const apiRoutes: Route[] = [
-  ...searchRoutes,
   ...assistantRoutes,
   ...authRoutes,
   ...cityRoutes,
@@ -25,6 +24,7 @@ export const apiRoutes: Route[] = [
   ...recentRoutes,
   ...reviewRoutes,
   ...savedRoutes,
+  ...searchRoutes,
   ...spaceRoutes,
   ...userRoutes,
 ];

@@ -18,7 +18,7 @@ import { createRealtime } from './realtime/realtime.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { getListeningPort } from './utils/port.js';
 
-export interface ServerOptions {
+interface ServerOptions {
   config: ServerConfig;
   clock: Clock;
   logger: Logger;
@@ -26,7 +26,7 @@ export interface ServerOptions {
   createEntryPointHandler?: (dependencies: Dependencies) => RequestHandler;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   pool: Pool;
   dependencies: Dependencies;

@@ -14,7 +14,7 @@ import {
   TYPE_PATTERNS,
 } from './vocabulary.js';
 
-/** Monthly wins, because "from tomorrow for 6 months" matches both plans. */
+/** Monthly takes precedence, because "from tomorrow for 6 months" matches both plans. */
 function parsePlan(text: string): Plan | null {
   if (PLAN_PATTERNS.monthly.test(text)) return 'monthly';
   return PLAN_PATTERNS.day.test(text) ? 'day' : null;

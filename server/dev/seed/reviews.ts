@@ -3,7 +3,7 @@ import type { Insertable } from 'kysely';
 
 import type { Reviews, SpaceType } from '../../src/db/schema.js';
 
-const PRAISE = [
+const POSITIVE_SENTENCES = [
   'Quiet floor, steady Wi-Fi, and the price we were quoted was the price we paid.',
   'We moved in two days after the visit.',
   'The front desk knows everyone by name.',
@@ -22,7 +22,7 @@ const PRAISE = [
   'The manager sorts out small things the same day.',
 ];
 
-const CRITICISM = [
+const NEGATIVE_SENTENCES = [
   'Parking fills up by ten.',
   'Meeting rooms are hard to book on Mondays.',
   'The air conditioning runs cold, so carry a jacket.',
@@ -33,7 +33,7 @@ const CRITICISM = [
   'We had to follow up twice for our agreement.',
 ];
 
-const VIRTUAL_OFFICE_PRAISE = [
+const VIRTUAL_OFFICE_POSITIVE_SENTENCES = [
   'Our GST registration went through with their documents at the first try.',
   'Letters are scanned and sent to us the day they arrive.',
   'The agreement and the NOC were ready in two days.',
@@ -41,7 +41,7 @@ const VIRTUAL_OFFICE_PRAISE = [
   'The renewal cost exactly what they had quoted.',
 ];
 
-const VIRTUAL_OFFICE_CRITICISM = [
+const VIRTUAL_OFFICE_NEGATIVE_SENTENCES = [
   'Forwarding a parcel took over a week.',
   'We had to ask twice for the utility bill.',
   'Scanning costs extra after the first few pages.',
@@ -50,11 +50,11 @@ const VIRTUAL_OFFICE_CRITICISM = [
 
 function generateReviewText(faker: Faker, spaceType: SpaceType, rating: number): string {
   const isVirtualOffice = spaceType === 'virtual_office';
-  const praise = isVirtualOffice ? VIRTUAL_OFFICE_PRAISE : PRAISE;
-  const criticism = isVirtualOffice ? VIRTUAL_OFFICE_CRITICISM : CRITICISM;
-  if (rating === 5) return faker.helpers.arrayElements(praise, { min: 1, max: 3 }).join(' ');
-  if (rating <= 2) return faker.helpers.arrayElements(criticism, 2).join(' ');
-  return `${faker.helpers.arrayElement(praise)} ${faker.helpers.arrayElement(criticism)}`;
+  const positiveSentences = isVirtualOffice ? VIRTUAL_OFFICE_POSITIVE_SENTENCES : POSITIVE_SENTENCES;
+  const negativeSentences = isVirtualOffice ? VIRTUAL_OFFICE_NEGATIVE_SENTENCES : NEGATIVE_SENTENCES;
+  if (rating === 5) return faker.helpers.arrayElements(positiveSentences, { min: 1, max: 3 }).join(' ');
+  if (rating <= 2) return faker.helpers.arrayElements(negativeSentences, 2).join(' ');
+  return `${faker.helpers.arrayElement(positiveSentences)} ${faker.helpers.arrayElement(negativeSentences)}`;
 }
 
 export function generateReviews(

@@ -8,7 +8,7 @@ import { SEED_CITIES } from './cities.js';
 import { distributeCovers } from './covers.js';
 import { storeSamplePhotos } from './photos.js';
 
-export interface SeedOptions {
+interface SeedOptions {
   spaceCount: number;
   photoDirectory: string;
   now: Date;

@@ -21,6 +21,6 @@ const NOTICES = {
 
 export type NoticeName = keyof typeof NOTICES;
 
-export function findNotice(name: string): string | undefined {
+export function findNoticeText(name: string): string | undefined {
   return new Map(Object.entries(NOTICES)).get(name);
 }

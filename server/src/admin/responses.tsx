@@ -5,7 +5,7 @@ import type { Admin } from '../modules/admins/admin.repository.js';
 import { renderHtmlDocument } from '../utils/html.js';
 import { NOTICE_COOKIE, readCookie } from './cookies.js';
 import { describeFormFailure } from './formFailure.js';
-import { findNotice, type NoticeName } from './notices.js';
+import { findNoticeText, type NoticeName } from './notices.js';
 import { PageContext, type PageState } from './pageContext.js';
 
 declare module 'express-serve-static-core' {
@@ -17,7 +17,7 @@ declare module 'express-serve-static-core' {
 
 export function sendPage(response: Response, page: VNode, failure?: PageState['failure']): void {
   const { admin, cookieOptions } = response.locals;
-  const notice = findNotice(readCookie(response.req, NOTICE_COOKIE));
+  const notice = findNoticeText(readCookie(response.req, NOTICE_COOKIE));
   if (notice) response.clearCookie(NOTICE_COOKIE, cookieOptions);
   response.send(
     renderHtmlDocument(

@@ -10,7 +10,7 @@ export interface EmailContent {
   heading: string;
   paragraphs: string[];
   code?: string;
-  /** A user's own words. */
+  /** Text that a user wrote. */
   quote?: string;
   details?: EmailDetail[];
   action?: { label: string; url: string };

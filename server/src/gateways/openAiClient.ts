@@ -1,6 +1,6 @@
 import OpenAI from 'openai';
 
-/** A server that speaks the OpenAI protocol, such as llama.cpp, Ollama, vLLM or whisper.cpp. */
+/** A server that implements the OpenAI protocol, such as llama.cpp, Ollama, vLLM or whisper.cpp. */
 export interface ModelServerConfig {
   /** Includes the version prefix, usually /v1. */
   baseUrl: string;

@@ -1,5 +1,5 @@
 /** 10:00 in India on Monday, 11 January 2027. */
-export const TEST_START_TIME = '2027-01-11T04:30:00.000Z';
+const TEST_START_TIME = '2027-01-11T04:30:00.000Z';
 
 export class FakeClock {
   now = new Date(TEST_START_TIME);

@@ -10,7 +10,7 @@ import { readPhotoUploads } from './photoUpload.js';
 // Unlike an index, a URL still identifies the same photo after another admin reorders them.
 const photoFormSchema = z.object({ photoUrl: z.string() });
 
-function getPhotoUrl(request: Request): string {
+function parsePhotoUrl(request: Request): string {
   return parseInput(photoFormSchema, request.body, 'body').photoUrl;
 }
 
@@ -28,14 +28,14 @@ export function createListingPhotoRouter(dependencies: Dependencies): Router {
   router.post(
     '/:id/photos/remove',
     createListingActionHandler(database, 'photoRemoved', (listingId, request) =>
-      removePhoto(database, listingId, getPhotoUrl(request)),
+      removePhoto(database, listingId, parsePhotoUrl(request)),
     ),
   );
 
   router.post(
     '/:id/photos/cover',
     createListingActionHandler(database, 'coverChanged', (listingId, request) =>
-      setCoverPhoto(database, listingId, getPhotoUrl(request)),
+      setCoverPhoto(database, listingId, parsePhotoUrl(request)),
     ),
   );
 

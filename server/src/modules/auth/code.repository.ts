@@ -10,7 +10,7 @@ export interface CodeKey {
   purpose: CodePurpose;
 }
 
-export interface ActiveCodes {
+interface ActiveCodes {
   codeHashes: string[];
   wrongAttemptCount: number;
 }
@@ -21,7 +21,7 @@ export async function lockActiveCodes(transaction: Database, key: CodeKey, now: 
   const codes = await transaction
     .selectFrom('oneTimeCodes')
     .select(['codeHash', 'wrongAttemptCount'])
-    .where((builder) => builder.and(key))
+    .where((eb) => eb.and(key))
     .where('expiresAt', '>', now)
     .execute();
   return {
@@ -42,14 +42,14 @@ export async function setWrongAttemptCount(
   await database
     .updateTable('oneTimeCodes')
     .set({ wrongAttemptCount })
-    .where((builder) => builder.and(key))
+    .where((eb) => eb.and(key))
     .execute();
 }
 
 export async function deleteCodes(database: Database, key: CodeKey): Promise<void> {
   await database
     .deleteFrom('oneTimeCodes')
-    .where((builder) => builder.and(key))
+    .where((eb) => eb.and(key))
     .execute();
 }
 

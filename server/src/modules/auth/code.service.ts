@@ -19,7 +19,7 @@ import {
 import { getIdentityKind } from './identifier.js';
 
 /** A code is valid only for the normalised identifier and the purpose that it was sent for. */
-export interface CodeScope {
+interface CodeScope {
   identifier: string;
   purpose: CodePurpose;
 }
@@ -28,19 +28,19 @@ type AttemptResult = 'accepted' | 'rejected' | 'exhausted';
 
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
-const CODES_PER_IDENTIFIER: RateLimit = {
+const CODE_LIMIT: RateLimit = {
   errorCode: 'code_limit_reached',
   description: 'codes per identifier',
   maxCount: 5,
   windowSeconds: 15 * secondsInMinute,
 };
-const CODES_PER_IP_ADDRESS: RateLimit = {
+const NETWORK_CODE_LIMIT: RateLimit = {
   errorCode: 'network_code_limit_reached',
   description: 'codes per IP address',
   maxCount: 200,
   windowSeconds: secondsInHour,
 };
-const WRONG_CODES_PER_IDENTIFIER: RateLimit = {
+const WRONG_CODE_LIMIT: RateLimit = {
   errorCode: 'wrong_code_limit_reached',
   description: 'wrong codes per identifier',
   maxCount: 30,
@@ -94,14 +94,14 @@ async function deliverCode(
     if (kind === 'email') await dependencies.mailer.sendEmail(buildCodeEmail(identifier, code, purpose));
     else await dependencies.smsGateway.sendSms(buildCodeSms(identifier, code));
   } catch (cause) {
-    await dependencies.rateLimiter.refundQuota(CODES_PER_IDENTIFIER, identifier);
+    await dependencies.rateLimiter.refundQuota(CODE_LIMIT, identifier);
     throw new ApiError('code_delivery_failed', `the ${kind} gateway did not accept the code`, { cause });
   }
 }
 
 export async function sendCode(dependencies: Dependencies, scope: CodeScope, ipAddress = ''): Promise<void> {
-  await dependencies.rateLimiter.consumeQuota(CODES_PER_IP_ADDRESS, ipAddress);
-  await dependencies.rateLimiter.consumeQuota(CODES_PER_IDENTIFIER, scope.identifier);
+  await dependencies.rateLimiter.consumeQuota(NETWORK_CODE_LIMIT, ipAddress);
+  await dependencies.rateLimiter.consumeQuota(CODE_LIMIT, scope.identifier);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   // Deliver first: a failed delivery is refunded, so it must not add a valid code.
   await deliverCode(dependencies, scope, code);
@@ -129,10 +129,10 @@ function recordAttempt(
   });
 }
 
-/** Spends every code of `scope` when `code` is one of them, and throws otherwise. */
+/** Invalidates every code of `scope` when `code` is one of them, and throws otherwise. */
 export async function verifyCode(dependencies: Dependencies, scope: CodeScope, code: string): Promise<void> {
   // Count the attempt as wrong until it succeeds, so that concurrent attempts cannot pass the limit.
-  await dependencies.rateLimiter.consumeQuota(WRONG_CODES_PER_IDENTIFIER, scope.identifier);
+  await dependencies.rateLimiter.consumeQuota(WRONG_CODE_LIMIT, scope.identifier);
   const result = await recordAttempt(dependencies, scope, code);
   if (result === 'rejected') throw new ApiError('invalid_code', 'code is wrong or expired');
   if (result === 'exhausted') {
@@ -141,5 +141,5 @@ export async function verifyCode(dependencies: Dependencies, scope: CodeScope, c
       `${MAX_WRONG_ATTEMPT_COUNT} wrong attempts invalidated every code`,
     );
   }
-  await dependencies.rateLimiter.refundQuota(WRONG_CODES_PER_IDENTIFIER, scope.identifier);
+  await dependencies.rateLimiter.refundQuota(WRONG_CODE_LIMIT, scope.identifier);
 }

@@ -77,7 +77,7 @@ export function createOperator(
       await insertOperator(transaction, input, clock.getNow());
       return { outcome: 'created' };
     }
-    // Without confirmation, a mistyped identifier would let the operator sign in to a stranger's account.
+    // Without confirmation, a mistyped identifier would let the operator sign in to another user's account.
     if (seeker.id !== input.confirmedUserId) {
       return { outcome: 'unconfirmed', seeker: await getUser(transaction, seeker.id) };
     }

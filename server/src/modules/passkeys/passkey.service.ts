@@ -20,7 +20,7 @@ import { getProviderName } from './providers.js';
 import { verifyAssertion, verifyRegistration } from './verification.service.js';
 
 // Each registration stores a row and sends notices, which can be paid SMS.
-const PASSKEYS_PER_USER: RateLimit = {
+const PASSKEY_LIMIT: RateLimit = {
   errorCode: 'passkey_limit_reached',
   description: 'new passkeys per user',
   maxCount: 10,
@@ -44,7 +44,7 @@ export async function registerPasskey(
 ): Promise<void> {
   const { database, clock, rateLimiter } = dependencies;
   const credential = await verifyRegistration(dependencies, userId, registration);
-  await rateLimiter.consumeQuota(PASSKEYS_PER_USER, userId);
+  await rateLimiter.consumeQuota(PASSKEY_LIMIT, userId);
   await database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
     const isNew = await insertPasskey(transaction, { ...credential, userId, createdAt: clock.getNow() });

@@ -3,7 +3,7 @@ import { acquireTransactionLock } from '../../db/locks.js';
 import { getIdentityKind } from '../auth/identifier.js';
 import type { Identity } from './user.schemas.js';
 
-export interface NewIdentity {
+interface NewIdentity {
   userId: string;
   identifier: string;
   createdAt: Date;
