@@ -12,7 +12,7 @@ create table passkeys (
 create index passkeys_user_index on passkeys (user_id);
 
 -- A challenge is signed rather than stored. Only a verified response adds a row, which prevents a replay.
-create table spent_passkey_challenges (
+create table consumed_passkey_challenges (
   challenge text primary key,
-  spent_at timestamptz not null
+  consumed_at timestamptz not null
 );

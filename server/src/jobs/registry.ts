@@ -2,7 +2,7 @@ import { deleteExpiredCredentialsJob } from '../modules/auth/auth.jobs.js';
 import { expireEnquiriesJob, remindOverdueEnquiriesJob } from '../modules/enquiries/enquiry.jobs.js';
 import { updateReplyTimeJob } from '../modules/enquiries/replyTime.jobs.js';
 import { notificationJobs } from '../modules/notifications/notification.jobs.js';
-import { deleteSpentChallengesJob } from '../modules/passkeys/passkey.jobs.js';
+import { deleteConsumedChallengesJob } from '../modules/passkeys/passkey.jobs.js';
 import { deleteExpiredPushesJob } from '../modules/pushes/push.jobs.js';
 import { sendAccountNoticeJob } from '../modules/users/notice.jobs.js';
 import type { QueuedJob, ScheduledJob } from './job.js';
@@ -18,7 +18,7 @@ export const scheduledJobs: ScheduledJob[] = [
   expireEnquiriesJob,
   remindOverdueEnquiriesJob,
   deleteExpiredCredentialsJob,
-  deleteSpentChallengesJob,
+  deleteConsumedChallengesJob,
   deleteExpiredPushesJob,
   releaseStaleLocksJob,
 ];

@@ -61,7 +61,7 @@ describe('POST /me/passkeys', () => {
     ]);
   });
 
-  it('rejects a spent challenge', async () => {
+  it('rejects a consumed challenge', async () => {
     const user = await createTestUser();
     const options = await requestCreationOptions(user);
     await user.api.post('/me/passkeys').send(new FakeAuthenticator().createCredential(options)).expect(204);

@@ -132,6 +132,6 @@ describe('a sign-in challenge', () => {
 
     await runAllJobs();
 
-    expect(await database.selectFrom('spentPasskeyChallenges').selectAll().execute()).toEqual([]);
+    expect(await database.selectFrom('consumedPasskeyChallenges').selectAll().execute()).toEqual([]);
   });
 });

@@ -52,20 +52,20 @@ export async function deletePasskey(database: Database, userId: string, passkeyI
   return result.numDeletedRows === 1n;
 }
 
-/** Returns false when `challenge` is already spent. */
-export async function insertSpentChallenge(
+/** Returns false when `challenge` is already consumed. */
+export async function insertConsumedChallenge(
   database: Database,
   challenge: string,
-  spentAt: Date,
+  consumedAt: Date,
 ): Promise<boolean> {
   const result = await database
-    .insertInto('spentPasskeyChallenges')
-    .values({ challenge, spentAt })
+    .insertInto('consumedPasskeyChallenges')
+    .values({ challenge, consumedAt })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-export async function deleteSpentChallenges(database: Database, spentBefore: Date): Promise<void> {
-  await database.deleteFrom('spentPasskeyChallenges').where('spentAt', '<', spentBefore).execute();
+export async function deleteConsumedChallenges(database: Database, consumedBefore: Date): Promise<void> {
+  await database.deleteFrom('consumedPasskeyChallenges').where('consumedAt', '<', consumedBefore).execute();
 }

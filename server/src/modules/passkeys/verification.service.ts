@@ -4,7 +4,7 @@ import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/apiError.js';
 import { type ChallengeScope, isValidChallenge } from './challenge.js';
-import { insertSpentChallenge, type PasskeyRow } from './passkey.repository.js';
+import { insertConsumedChallenge, type PasskeyRow } from './passkey.repository.js';
 import type { Assertion, Registration } from './passkey.schemas.js';
 import { getRelyingPartyId, listAllowedOrigins } from './relyingParty.js';
 
@@ -34,9 +34,9 @@ function throwInvalidPasskey({ message }: Error): never {
   throw new ApiError('invalid_passkey', message);
 }
 
-async function spendChallenge({ database, clock }: Dependencies, clientDataJson: string): Promise<void> {
+async function consumeChallenge({ database, clock }: Dependencies, clientDataJson: string): Promise<void> {
   const { challenge } = decodeClientDataJSON(clientDataJson);
-  const isFirstUse = await insertSpentChallenge(database, challenge, clock.getNow());
+  const isFirstUse = await insertConsumedChallenge(database, challenge, clock.getNow());
   if (!isFirstUse) throw new ApiError('invalid_passkey', 'challenge was already used');
 }
 
@@ -52,7 +52,7 @@ export async function verifyRegistration(
   if (!verified || registrationInfo.credential.id !== registration.id) {
     throw new ApiError('invalid_passkey', 'attestationObject does not attest the credential id');
   }
-  await spendChallenge(dependencies, registration.response.clientDataJSON);
+  await consumeChallenge(dependencies, registration.response.clientDataJSON);
 
   const { credential, aaguid } = registrationInfo;
   return {
@@ -79,6 +79,6 @@ export async function verifyAssertion(
     },
   }).catch(throwInvalidPasskey);
   if (!verified) throw new ApiError('invalid_passkey', 'signature does not match the registered public key');
-  await spendChallenge(dependencies, assertion.response.clientDataJSON);
+  await consumeChallenge(dependencies, assertion.response.clientDataJSON);
   return authenticationInfo.newCounter;
 }
