@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '../../http/common.schemas.js';
 import { normalizeName } from '../../utils/name.js';
+import { formatNumber } from '../../utils/number.js';
 import { parseTypedAmount } from '../../utils/typedAmount.js';
 
 /** Digits that are ungrouped, in Indian groups or in thousands. Three decimals could be a thousands group. */
@@ -24,7 +25,7 @@ export function createRequiredLineSchema(maxLength = MAX_VALUE_LENGTH): z.ZodTyp
 }
 
 function createWholeNumberSchema(maxValue: number, formatMessage: string): z.ZodType<number, string> {
-  const rangeMessage = `must be from 1 to ${maxValue.toLocaleString('en-IN')}`;
+  const rangeMessage = `must be from 1 to ${formatNumber(maxValue)}`;
   return z
     .string()
     .regex(WHOLE_NUMBER_PATTERN, formatMessage)
