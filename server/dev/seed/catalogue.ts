@@ -1,7 +1,6 @@
 import { mean, round, sumBy } from 'es-toolkit';
 
 import { insertRows } from '../../src/db/bulkInsert.js';
-import type { Database } from '../../src/db/database.js';
 import { SEED_CITIES } from './cities.js';
 import type { PhotoUrls } from './photos.js';
 import { generateReviews } from './reviews.js';

@@ -4,7 +4,7 @@ import { type NotNull, sql } from 'kysely';
 import { insertRows } from '../../db/bulkInsert.js';
 import type { Database } from '../../db/database.js';
 import type { Amenity } from '../spaces/space.schemas.js';
-import type { Change, ListingRecord, OptionRecord, StoredListing } from './changes.js';
+import type { Change, ListingRecord, StoredListing } from './changes.js';
 
 export async function getOperatorIdByIdentifier(database: Database): Promise<Map<string, string>> {
   const identities = await database
