@@ -1,4 +1,4 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { groupBy, minBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../src/db/database.js';
@@ -15,7 +15,7 @@ interface ResultList {
 }
 
 const RESULT_COUNT = 100;
-const DEFAULT_SORT_WEIGHT = 3;
+const DEFAULT_SORT_WEIGHT = 8;
 
 async function listResults(database: Database, cityId: string): Promise<ResultList[]> {
   const resultLists: ResultList[] = [];
@@ -28,7 +28,10 @@ async function listResults(database: Database, cityId: string): Promise<ResultLi
         teamSize: 1,
         limit: RESULT_COUNT,
       });
-      resultLists.push({ spaces: items, weight: sort === 'relevance' ? DEFAULT_SORT_WEIGHT : 1 });
+      const weight = sort === 'relevance' ? DEFAULT_SORT_WEIGHT : 1;
+      // Only spaces of one type share covers, and a type filter makes them adjacent.
+      for (const spaces of Object.values(groupBy(items, (space) => space.type)))
+        resultLists.push({ spaces, weight });
     }
   }
   return resultLists;
@@ -39,7 +42,7 @@ function calculateProximity({ spaces, weight }: ResultList, spaceId: string, oth
   const spaceIndex = spaces.findIndex((space) => space.id === spaceId);
   if (spaceIndex === -1) return 0;
   return sumBy([...spaces.entries()], ([index, space]) =>
-    otherIds.includes(space.id) ? weight / (index - spaceIndex) ** 4 : 0,
+    otherIds.includes(space.id) ? weight / (index - spaceIndex) ** 2 : 0,
   );
 }
 

@@ -84,6 +84,19 @@ function generatePriceLevel(faker: Faker, indexInCity: number): number {
   return indexInCity === TYPE_CYCLE.indexOf('private_office') ? 0 : faker.number.float();
 }
 
+/** A city's first spaces give each locality one. After them, higher prices go to more expensive localities. */
+function generateLocalityIndex(
+  faker: Faker,
+  { city, indexInCity }: SpacePosition,
+  priceLevel: number,
+): number {
+  const localityCount = city.localities.length;
+  const localityLevel = (0.6 * (1 - priceLevel) + 0.4 * faker.number.float()) ** 1.3;
+  return indexInCity < localityCount
+    ? localityCount - 1 - indexInCity
+    : Math.floor(localityLevel * localityCount);
+}
+
 function calculateOptionPrice(option: OptionTemplate, city: SeedCity, priceLevel: number): number {
   const { min, max } = option.seatPriceInr;
   const seatPriceInr = min + (max - min) * city.priceFactor * priceLevel ** 1.6;
@@ -112,8 +125,7 @@ export function generateSpace(faker: Faker, position: SpacePosition, photoUrls: 
   const type = getCyclicItem(TYPE_CYCLE, indexInCity);
   const profile = SPACE_PROFILES[type];
   const priceLevel = generatePriceLevel(faker, indexInCity);
-  const localityLevel = (0.6 * (1 - priceLevel) + 0.4 * faker.number.float()) ** 1.6;
-  const locality = getCyclicItem(city.localities, Math.floor(localityLevel * city.localities.length));
+  const locality = getCyclicItem(city.localities, generateLocalityIndex(faker, position, priceLevel));
   const amenities = generateAmenities(faker, type, city);
   const gstIncluded = faker.datatype.boolean(0.25);
 
