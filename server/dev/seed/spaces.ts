@@ -15,7 +15,7 @@ export interface SpacePosition {
   indexInCity: number;
 }
 
-export interface GeneratedSpace {
+interface GeneratedSpace {
   space: Insertable<Spaces> & { id: string };
   planOptions: Insertable<PlanOptions>[];
 }
