@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
@@ -15,8 +16,6 @@ import { Typography } from '@/components/ui/Typography';
 import { refreshCurrentUser } from '@/hooks/useProfile';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useCurrentUser } from '@/store/session.store';
-
-import { version } from '../../../package.json';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ export function ProfileScreen(): ReactElement {
         <AccountSection user={user} />
         <SessionSection />
         <Typography variant="caption" color="textSecondary" align="center">
-          {t('profile.version', { version })}
+          {t('profile.version', { version: Constants.expoConfig?.version ?? '' })}
         </Typography>
       </SettingsScrollView>
     </Screen>
