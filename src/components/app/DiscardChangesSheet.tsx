@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
@@ -7,12 +8,11 @@ interface DiscardChangesSheetProps {
   hasChanges: boolean;
   title: string;
   message: string;
-  confirmLabel: string;
-  cancelLabel: string;
 }
 
 /** Asks before a form's screen closes, by any button or gesture, while `hasChanges` is true. */
-export function DiscardChangesSheet({ hasChanges, ...labels }: DiscardChangesSheetProps): ReactElement {
+export function DiscardChangesSheet({ hasChanges, title, message }: DiscardChangesSheetProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -29,8 +29,11 @@ export function DiscardChangesSheet({ hasChanges, ...labels }: DiscardChangesShe
 
   return (
     <ConfirmationSheet
-      {...labels}
       isVisible={blockedAction !== null}
+      title={title}
+      message={message}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}

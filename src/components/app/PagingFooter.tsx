@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
 import { colors, spacing } from '@/theme';
+
+import { RetryNotice } from './RetryNotice';
 
 /** For a list's `onEndReached`. After a failure only the footer's button retries. */
 export function loadNextPage(query: UseInfiniteQueryResult): void {
@@ -21,12 +22,7 @@ export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): Reac
     );
   if (!query.isFetchNextPageError) return null;
   return (
-    <Notice
-      tone="neutral"
-      message={t('common.loadMoreError')}
-      action={{ label: t('common.tryAgain'), onPress: query.fetchNextPage }}
-      style={styles.footer}
-    />
+    <RetryNotice message={t('common.loadMoreError')} onRetry={query.fetchNextPage} style={styles.footer} />
   );
 }
 

@@ -3,21 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Composer } from '@/components/ui/Composer';
 import { Notice } from '@/components/ui/Notice';
-import { ASSISTANT_DRAFT_KEY, type SendRequest } from '@/hooks/useAskAssistant';
+import { ASSISTANT_DRAFT_KEY } from '@/hooks/useAskAssistant';
 import { useVoiceRecorder } from '@/hooks/useVoiceRecorder';
 import { setDraft, useDraft } from '@/store/draft.store';
 
+import type { AskProps } from './assistantProps';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingMeter } from './RecordingMeter';
 
 const MAX_TEXT_LENGTH = 500;
 
-interface AssistantComposerProps {
-  canAsk: boolean;
-  onAsk: SendRequest;
-}
-
-export function AssistantComposer({ canAsk, onAsk }: AssistantComposerProps): ReactElement {
+export function AssistantComposer({ canAsk, onAsk }: AskProps): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft(ASSISTANT_DRAFT_KEY);
   const recorder = useVoiceRecorder((clip) => onAsk({ inputMode: 'voice', clip }));

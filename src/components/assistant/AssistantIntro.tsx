@@ -7,9 +7,10 @@ import { ArchIllustration } from '@/components/ui/ArchIllustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Typography } from '@/components/ui/Typography';
-import type { SendRequest } from '@/hooks/useAskAssistant';
 import { useSelectedCity } from '@/store/search.store';
 import { spacing } from '@/theme';
+
+import type { AskProps } from './assistantProps';
 
 const EXAMPLES = [
   { name: 'cabin', icon: SPACE_TYPE_ICONS.private_office },
@@ -18,12 +19,7 @@ const EXAMPLES = [
   { name: 'address', icon: SPACE_TYPE_ICONS.virtual_office },
 ] as const;
 
-interface AssistantIntroProps {
-  canAsk: boolean;
-  onAsk: SendRequest;
-}
-
-export function AssistantIntro({ canAsk, onAsk }: AssistantIntroProps): ReactElement {
+export function AssistantIntro({ canAsk, onAsk }: AskProps): ReactElement {
   const { t } = useTranslation();
   const city = useSelectedCity();
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import { hasErrorCode } from '@/api/errors';
+import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Notice } from '@/components/ui/Notice';
 import type { AskAssistant, SendRequest } from '@/hooks/useAskAssistant';
 
@@ -25,7 +26,7 @@ export function ComposerNotice({
   const navigation = useNavigation();
 
   if (isOffline) {
-    return <Notice tone="neutral" icon="cloud-offline-outline" message={t('assistant.composer.offline')} />;
+    return <OfflineNotice message={t('assistant.composer.offline')} />;
   }
   if (isLimitReached) {
     return (

@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
-import type { AssistantRequest, SendRequest } from '@/hooks/useAskAssistant';
+import type { AssistantRequest } from '@/hooks/useAskAssistant';
 import { useAssistantTurns } from '@/hooks/useAssistantTurns';
 import { spacing } from '@/theme';
 
 import { AssistantIntro } from './AssistantIntro';
+import type { AskProps } from './assistantProps';
 import { PendingTurn } from './PendingTurn';
 import { SearchDivider } from './SearchDivider';
 import { ShortlistSkeleton } from './ShortlistSkeleton';
 import { TurnList } from './TurnList';
 import { TurnView } from './TurnView';
 
-interface ConversationProps {
+interface ConversationProps extends AskProps {
   pendingRequest: AssistantRequest | undefined;
   hasActiveSearch: boolean;
-  canAsk: boolean;
-  onAsk: SendRequest;
 }
 
 export function Conversation({
@@ -47,11 +46,7 @@ export function Conversation({
   }
   if (turnsQuery.isLoadingError) {
     return (
-      <ErrorState
-        title={t('assistant.historyErrorTitle')}
-        error={turnsQuery.error}
-        onRetry={turnsQuery.refetch}
-      />
+      <ErrorState title={t('assistant.loadError')} error={turnsQuery.error} onRetry={turnsQuery.refetch} />
     );
   }
   if (hasActiveSearch && latestTurn) {

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import type { SendRequest } from '@/hooks/useAskAssistant';
 import { formatSpaceCount, joinLabels } from '@/utils/spaceLabels';
 
-export interface TurnProps {
-  turn: Schema<'AssistantTurn'>;
-  canAsk: boolean;
-  onAsk: SendRequest;
-}
+import type { TurnProps } from './assistantProps';
 
 export function RelaxationButtons({ turn, canAsk, onAsk }: TurnProps): ReactElement[] {
   const { t } = useTranslation();

@@ -3,21 +3,19 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
-import type { SendRequest } from '@/hooks/useAskAssistant';
 import { useAssistantTurns } from '@/hooks/useAssistantTurns';
 import { spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';
 
+import type { AskProps } from './assistantProps';
 import { SearchDivider } from './SearchDivider';
 import { TurnView } from './TurnView';
 
-interface TurnListProps {
+interface TurnListProps extends AskProps {
   /** Newest first. */
   earlierTurns: Schema<'AssistantTurn'>[];
   /** The current entry. After its `key` changes, its first line stays at the top until the user drags. */
   children: ReactElement;
-  canAsk: boolean;
-  onAsk: SendRequest;
 }
 
 /** Inverted, so that loading older turns does not move the visible ones. */

@@ -8,7 +8,8 @@ import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 import { listCriteriaLabels } from '@/utils/assistantCriteria';
 
-import { RelaxationButtons, type TurnProps } from './RelaxationButtons';
+import type { TurnProps } from './assistantProps';
+import { RelaxationButtons } from './RelaxationButtons';
 import { Shortlist } from './Shortlist';
 
 export function TurnView({ turn, canAsk, onAsk }: TurnProps): ReactElement {

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { InlineButton } from '@/components/ui/InlineButton';
 import { Notice } from '@/components/ui/Notice';
@@ -68,7 +68,7 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
         </View>
       </View>
       <CodeField code={code} error={errorMessage} onChangeText={changeText} />
-      {resendMutation.error && <Notice tone="danger" message={getErrorMessage(resendMutation.error)} />}
+      <ErrorNotice error={resendMutation.error} />
       {resendMutation.isSuccess && !errorMessage && (
         <Notice icon="checkmark-circle-outline" message={t('auth.code.resent')} />
       )}

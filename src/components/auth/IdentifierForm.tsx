@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import type { IdentifierStep } from '@/hooks/useIdentifierStep';
@@ -48,7 +47,7 @@ export function IdentifierForm({ step, autoFocus }: IdentifierFormProps): ReactE
           {...INPUT_PROPS_BY_KIND[kind]}
         />
       </View>
-      {step.sendError && <Notice tone="danger" message={getErrorMessage(step.sendError)} />}
+      <ErrorNotice error={step.sendError} />
       <Button
         label={t('auth.sendCode')}
         isBusy={step.isSending}

@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { ErrorState } from '@/components/app/ErrorState';
 import { BottomInset } from '@/components/ui/BottomInset';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Typography } from '@/components/ui/Typography';
 import { useCities } from '@/hooks/useCities';
 import { spacing } from '@/theme';
@@ -29,17 +29,15 @@ export function CityList({ query, selectedCityId, onSelect, onClearQuery }: City
 
   if (citiesQuery.isPending) {
     return (
-      <SkeletonGroup>
-        {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-          <CityRowSkeleton key={index} />
-        ))}
-      </SkeletonGroup>
+      <SkeletonList count={SKELETON_COUNT}>
+        <CityRowSkeleton />
+      </SkeletonList>
     );
   }
   if (citiesQuery.isLoadingError) {
     return (
       <ErrorState
-        title={t('discovery.cities.errorTitle')}
+        title={t('discovery.cities.loadError')}
         error={citiesQuery.error}
         onRetry={citiesQuery.refetch}
       />

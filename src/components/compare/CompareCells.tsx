@@ -46,14 +46,14 @@ export function PriceCell({ space }: CellProps): ReactElement {
   const plan = usePlan();
   const option = space.matchedOption;
 
-  if (space.status === 'paused') return <MissingValue reason={t('discovery.price.paused')} />;
+  if (space.status === 'paused') return <MissingValue reason={t('space.unavailable')} />;
   if (!option) return <MissingValue reason={t(`discovery.price.noOption.${plan}`)} />;
   return (
     <>
       <Typography variant="smallStrong">
         {formatInr(option.priceInr)}{' '}
         <Typography variant="small" color="textSecondary">
-          {t(`compare.priceUnits.${getPriceUnit(option)}`)}
+          {t(`discovery.price.units.${getPriceUnit(option)}`)}
         </Typography>
       </Typography>
       <Typography variant="caption" color="textSecondary">

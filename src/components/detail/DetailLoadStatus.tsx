@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { hasErrorCode } from '@/api/errors';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
+import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { radii } from '@/theme';
@@ -21,12 +21,11 @@ export function DetailLoadStatus({ query }: { query: UseQueryResult }): ReactEle
     );
   }
   if (hasErrorCode(query.error, 'offline')) {
-    return <Notice tone="neutral" icon="cloud-offline-outline" message={t('space.partialOffline')} />;
+    return <OfflineNotice message={t('space.partialOffline')} />;
   }
   return (
-    <Notice
-      tone="danger"
-      message={getErrorMessage(query.error)}
+    <ErrorNotice
+      error={query.error}
       action={{ label: t('common.tryAgain'), onPress: () => void query.refetch() }}
     />
   );

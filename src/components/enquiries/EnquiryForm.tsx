@@ -3,9 +3,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { DiscardChangesSheet } from '@/components/app/DiscardChangesSheet';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
+import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Notice } from '@/components/ui/Notice';
@@ -68,10 +69,11 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
 
   const footer = (
     <>
-      {isOffline && (
-        <Notice tone="neutral" icon="cloud-offline-outline" message={t('enquiry.form.offline')} />
+      {isOffline ? (
+        <OfflineNotice message={t('enquiry.form.offline')} />
+      ) : (
+        <ErrorNotice error={submitError} />
       )}
-      {!isOffline && submitError && <Notice tone="danger" message={getErrorMessage(submitError)} />}
       <EstimateSummary estimateQuery={estimateQuery} />
       <Button
         label={t('enquiry.form.submit')}
@@ -124,8 +126,6 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
         hasChanges={TEXT_FIELDS.some((name) => values[name] !== defaultValues[name])}
         title={t('enquiry.form.discard.title')}
         message={t('enquiry.form.discard.message')}
-        confirmLabel={t('enquiry.form.discard.confirm')}
-        cancelLabel={t('enquiry.form.discard.cancel')}
       />
     </>
   );

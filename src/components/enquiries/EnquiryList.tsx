@@ -5,7 +5,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
 import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
 import { useEnquiries, type EnquiryFilter } from '@/hooks/useEnquiries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -15,20 +15,20 @@ import { EmptyEnquiryList } from './EmptyEnquiryList';
 import { EnquiryCard } from './EnquiryCard';
 import { EnquiryCardSkeleton } from './EnquiryCardSkeleton';
 
+const SKELETON_COUNT = 4;
+
 interface EnquiryListProps {
   filter: EnquiryFilter;
   onClearFilter: () => void;
 }
 
-function EnquirySkeletons({ count }: { count: number }): ReactElement {
+function EnquirySkeletons(): ReactElement {
   return (
-    <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.item}>
-          <EnquiryCardSkeleton />
-        </View>
-      ))}
-    </SkeletonGroup>
+    <SkeletonList count={SKELETON_COUNT}>
+      <View style={styles.item}>
+        <EnquiryCardSkeleton />
+      </View>
+    </SkeletonList>
   );
 }
 
@@ -37,7 +37,7 @@ export function EnquiryList({ filter, onClearFilter }: EnquiryListProps): ReactE
   const listQuery = useEnquiries(filter);
   const refreshProps = usePullToRefresh(() => invalidateEnquiries());
 
-  if (listQuery.isPending) return <EnquirySkeletons count={4} />;
+  if (listQuery.isPending) return <EnquirySkeletons />;
   if (listQuery.isLoadingError) {
     return (
       <ErrorState title={t('enquiry.list.loadError')} error={listQuery.error} onRetry={listQuery.refetch} />

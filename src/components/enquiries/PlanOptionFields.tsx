@@ -28,7 +28,7 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
   }
 
   function formatPrice({ isPerSeat, priceInr, plan }: Schema<'PlanOption'>): string {
-    return formatInr(priceInr) + (isPerSeat ? t('enquiry.form.perSeat') : getPeriodLabel(plan));
+    return formatInr(priceInr) + (isPerSeat ? t('discovery.price.units.seat') : getPeriodLabel(plan));
   }
 
   function describeOption(option: Schema<'PlanOption'>): string {

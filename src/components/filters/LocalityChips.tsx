@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessage';
+import { RetryNotice } from '@/components/app/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
@@ -29,13 +30,7 @@ export function LocalityChips({ selectedValues, onChange }: LocalityChipsProps):
     );
   }
   if (localitiesQuery.isLoadingError) {
-    return (
-      <Notice
-        tone="neutral"
-        message={getErrorMessage(localitiesQuery.error)}
-        action={{ label: t('common.tryAgain'), onPress: localitiesQuery.refetch }}
-      />
-    );
+    return <RetryNotice message={getErrorMessage(localitiesQuery.error)} onRetry={localitiesQuery.refetch} />;
   }
 
   const localityNames = localitiesQuery.data.map(({ name }) => name);

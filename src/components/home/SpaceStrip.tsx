@@ -7,7 +7,7 @@ import {
   CompactSpaceCard,
   CompactSpaceCardSkeleton,
 } from '@/components/spaces/CompactSpaceCard';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { usePlan } from '@/store/search.store';
 import { spacing } from '@/theme';
 
@@ -40,11 +40,9 @@ export function SpaceStrip<Space extends Schema<'SpaceSummary'>>({
 
 export function SpaceStripSkeleton(): ReactElement {
   return (
-    <SkeletonGroup style={[styles.content, styles.skeletons]}>
-      {Array.from({ length: INITIAL_CARD_COUNT }, (_, index) => (
-        <CompactSpaceCardSkeleton key={index} />
-      ))}
-    </SkeletonGroup>
+    <SkeletonList count={INITIAL_CARD_COUNT} style={[styles.content, styles.skeletons]}>
+      <CompactSpaceCardSkeleton />
+    </SkeletonList>
   );
 }
 

@@ -23,7 +23,7 @@ export function TopRatedSection({ onRetry }: { onRetry: () => void }): ReactElem
 
   if (topRatedQuery.isLoadingError) {
     return (
-      <ErrorState title={t('discovery.results.errorTitle')} error={topRatedQuery.error} onRetry={onRetry} />
+      <ErrorState title={t('discovery.results.loadError')} error={topRatedQuery.error} onRetry={onRetry} />
     );
   }
   if (topRatedQuery.data?.totalCount === 0) {

@@ -3,12 +3,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { SignedOutState } from '@/components/app/SignedOutState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useIsSignedIn } from '@/store/session.store';
 import { colors } from '@/theme';
-
-import { SignedOutProfile } from './SignedOutProfile';
 
 interface AccountLayoutProps extends ComponentProps<typeof Screen> {
   title: string;
@@ -33,7 +32,7 @@ export function AccountLayout({
         onBack={navigation.goBack}
         trailing={isBusy && <ActivityIndicator color={colors.primary} aria-label={t('profile.saving')} />}
       />
-      {isSignedIn ? children : <SignedOutProfile />}
+      {isSignedIn ? children : <SignedOutState feature="profile" />}
     </Screen>
   );
 }

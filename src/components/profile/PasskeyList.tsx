@@ -39,7 +39,7 @@ export function PasskeyList(): ReactElement {
   if (passkeysQuery.isLoadingError) {
     return (
       <ErrorState
-        title={t('profile.passkeys.loadFailed')}
+        title={t('profile.passkeys.loadError')}
         error={passkeysQuery.error}
         onRetry={passkeysQuery.refetch}
       />

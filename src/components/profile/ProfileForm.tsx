@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { DiscardChangesSheet } from '@/components/app/DiscardChangesSheet';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { useUpdateProfile } from '@/hooks/useProfile';
@@ -60,7 +59,7 @@ export function ProfileForm({ user }: { user: Schema<'User'> }): ReactElement {
         footerVariant="plain"
         footer={
           <>
-            {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+            <ErrorNotice error={error} />
             <Button label={t('common.save')} isBusy={isPending} onPress={() => void form.handleSubmit()} />
           </>
         }
@@ -86,8 +85,6 @@ export function ProfileForm({ user }: { user: Schema<'User'> }): ReactElement {
         hasChanges={hasChanges && !isSuccess}
         title={t('profile.edit.discard.title')}
         message={t('profile.edit.discard.message')}
-        confirmLabel={t('profile.edit.discard.confirm')}
-        cancelLabel={t('profile.edit.discard.cancel')}
       />
     </>
   );

@@ -8,7 +8,7 @@ import type { Schema } from '@/api/types';
 import { ErrorState } from '@/components/app/ErrorState';
 import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
 import { SpaceCard, SpaceCardSkeleton } from '@/components/spaces/SpaceCard';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenSpace } from '@/hooks/useOpenSpace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { SearchResults } from '@/hooks/useSpaceSearch';
@@ -43,17 +43,15 @@ export function ResultsList({ resultsQuery, onClearBounds }: ResultsListProps): 
 
   if (resultsQuery.isPending) {
     return (
-      <SkeletonGroup style={styles.skeletons}>
-        {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-          <SpaceCardSkeleton key={index} />
-        ))}
-      </SkeletonGroup>
+      <SkeletonList count={SKELETON_COUNT} style={styles.skeletons}>
+        <SpaceCardSkeleton />
+      </SkeletonList>
     );
   }
   if (resultsQuery.isLoadingError) {
     return (
       <ErrorState
-        title={t('discovery.results.errorTitle')}
+        title={t('discovery.results.loadError')}
         error={resultsQuery.error}
         onRetry={resultsQuery.refetch}
       />

@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StarRow } from '@/components/ui/StarRow';
 import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
@@ -36,18 +36,16 @@ export function ReviewCard({ review }: { review: Schema<'Review'> }): ReactEleme
 
 export function ReviewSkeletons({ count }: { count: number }): ReactElement {
   return (
-    <SkeletonGroup style={styles.skeletons}>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index} style={styles.card}>
-          <View style={styles.header}>
-            <Skeleton width={36} height={36} radius={radii.pill} />
-            <Skeleton width="40%" height={16} />
-          </View>
-          <Skeleton height={14} />
-          <Skeleton width="70%" height={14} />
-        </Card>
-      ))}
-    </SkeletonGroup>
+    <SkeletonList count={count} style={styles.skeletons}>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Skeleton width={36} height={36} radius={radii.pill} />
+          <Skeleton width="40%" height={16} />
+        </View>
+        <Skeleton height={14} />
+        <Skeleton width="70%" height={14} />
+      </Card>
+    </SkeletonList>
   );
 }
 

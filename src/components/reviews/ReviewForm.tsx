@@ -4,9 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { DiscardChangesSheet } from '@/components/app/DiscardChangesSheet';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
+import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
@@ -55,10 +56,7 @@ export function ReviewForm({ space }: { space: Schema<'SpaceSummary'> }): ReactE
     <FormScrollView
       footer={
         <>
-          {isOffline && (
-            <Notice tone="neutral" icon="cloud-offline-outline" message={t('review.form.offline')} />
-          )}
-          {error && !isOffline && <Notice tone="danger" message={getErrorMessage(error)} />}
+          {isOffline ? <OfflineNotice message={t('review.form.offline')} /> : <ErrorNotice error={error} />}
           <Button
             label={t('review.form.submit')}
             isBusy={isPending}
@@ -99,8 +97,6 @@ export function ReviewForm({ space }: { space: Schema<'SpaceSummary'> }): ReactE
         hasChanges={textLength > 0 && !isSuccess}
         title={t('review.form.discard.title')}
         message={t('review.form.discard.message')}
-        confirmLabel={t('review.form.discard.confirm')}
-        cancelLabel={t('review.form.discard.cancel')}
       />
     </FormScrollView>
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
+import { RetryNotice } from '@/components/app/RetryNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { InlineButtonProps } from '@/components/ui/InlineButton';
-import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useReviews } from '@/hooks/useReviews';
@@ -29,13 +29,7 @@ function LatestReviews({ spaceId }: { spaceId: string }): ReactElement {
 
   if (reviewsQuery.isPending) return <ReviewSkeletons count={1} />;
   if (reviewsQuery.isLoadingError) {
-    return (
-      <Notice
-        tone="neutral"
-        message={t('review.loadError')}
-        action={{ label: t('common.tryAgain'), onPress: () => void reviewsQuery.refetch() }}
-      />
-    );
+    return <RetryNotice message={t('review.loadError')} onRetry={reviewsQuery.refetch} />;
   }
   return (
     <>

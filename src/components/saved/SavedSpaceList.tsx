@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/app/ErrorState';
 import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
 import { SpaceRow, SpaceRowSkeleton } from '@/components/spaces/SpaceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenSpace } from '@/hooks/useOpenSpace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { invalidateSavedSpaces, useSavedSpaces } from '@/hooks/useSavedSpaces';
@@ -19,11 +19,9 @@ const SKELETON_COUNT = 4;
 
 function SavedSpaceSkeletons(): ReactElement {
   return (
-    <SkeletonGroup style={[styles.item, styles.skeletons]}>
-      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-        <SpaceRowSkeleton key={index} />
-      ))}
-    </SkeletonGroup>
+    <SkeletonList count={SKELETON_COUNT} style={[styles.item, styles.skeletons]}>
+      <SpaceRowSkeleton />
+    </SkeletonList>
   );
 }
 

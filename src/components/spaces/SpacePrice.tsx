@@ -20,7 +20,7 @@ export function SpacePrice({ space, plan, size }: SpacePriceProps): ReactElement
   const option = space.matchedOption;
 
   if (space.status === 'paused')
-    return <Badge tone="neutral" label={t('discovery.price.paused')} style={styles.badge} />;
+    return <Badge tone="neutral" label={t('space.unavailable')} style={styles.badge} />;
   if (!option)
     return <Badge tone="neutral" label={t(`discovery.price.noOption.${plan}`)} style={styles.badge} />;
 

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { useCloseEnquiry } from '@/hooks/useEnquiry';
@@ -39,7 +38,7 @@ export function CloseEnquiryForm({ enquiry, onFinish }: CloseEnquiryFormProps): 
         characterLimit={MAX_REASON_LENGTH}
         error={isTooLong ? lengthError : undefined}
       />
-      {closeMutation.isError && <Notice tone="danger" message={getErrorMessage(closeMutation.error)} />}
+      <ErrorNotice error={closeMutation.error} />
       <Button
         label={t('thread.close.action')}
         isBusy={closeMutation.isPending}

@@ -47,9 +47,9 @@ export function ThreadBanner({ enquiry }: { enquiry: Schema<'Enquiry'> }): React
     <Notice
       variant="banner"
       icon="star-outline"
-      message={t('thread.review.invitation')}
+      message={t('thread.reviewInvitation')}
       action={{
-        label: t('thread.review.action'),
+        label: t('review.write'),
         onPress: () => navigation.navigate('ReviewForm', { spaceId: enquiry.space.id }),
       }}
     />

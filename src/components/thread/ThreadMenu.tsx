@@ -41,7 +41,7 @@ export function ThreadMenu({ enquiry, onDismiss, onCloseEnquiry }: ThreadMenuPro
       {canReview && (
         <ListRow
           icon="star-outline"
-          label={t('thread.review.action')}
+          label={t('review.write')}
           onPress={() => openSpaceScreen('ReviewForm')}
         />
       )}

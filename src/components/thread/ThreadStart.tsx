@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
+import { RetryNotice } from '@/components/app/RetryNotice';
 import { ChatBubble } from '@/components/ui/ChatBubble';
-import { Notice } from '@/components/ui/Notice';
 import type { MessagesQuery } from '@/hooks/useMessages';
 import { spacing } from '@/theme';
 
@@ -31,10 +31,9 @@ export function ThreadStart({ enquiry, messagesQuery }: ThreadStartProps): React
       <ThreadSummaryCard enquiry={enquiry} />
       {!hasFailed && (isPending || hasNextPage) && <MessageSkeletons />}
       {hasFailed && (
-        <Notice
-          tone="neutral"
+        <RetryNotice
           message={t('thread.messagesError', { reason: getErrorMessage(error) })}
-          action={{ label: t('common.tryAgain'), onPress: retryLoading }}
+          onRetry={retryLoading}
           style={styles.notice}
         />
       )}

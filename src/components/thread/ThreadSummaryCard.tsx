@@ -46,7 +46,7 @@ export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
           </Typography>
         )}
         {space.status !== 'live' && (
-          <Badge label={t('thread.summary.unavailable')} tone="neutral" style={styles.badge} />
+          <Badge label={t('space.unavailable')} tone="neutral" style={styles.badge} />
         )}
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,8 +20,6 @@ interface ConfirmationSheetProps {
   isDestructive?: boolean;
   isBusy?: boolean;
   error?: string;
-  /** Content between the message and the buttons. */
-  children?: ReactNode;
 }
 
 export function ConfirmationSheet({
@@ -35,14 +33,12 @@ export function ConfirmationSheet({
   isDestructive = false,
   isBusy = false,
   error,
-  children,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
       <Typography color="textSecondary">{message}</Typography>
-      {children}
       {error ? <Notice tone="danger" message={error} /> : null}
       <View style={styles.actions}>
         <Button

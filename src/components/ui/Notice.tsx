@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { InlineButton, type InlineButtonProps } from './InlineButton';
 import { Typography } from './Typography';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;

@@ -17,13 +17,12 @@ const SLIDE_TIMING = { duration: durationsMs.transition };
 export interface SheetPanelProps {
   isVisible: boolean;
   title: string;
-  subtitle?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The sliding surface of a BottomSheet. Dragging its header down calls `onClose`. */
-export function SheetPanel({ isVisible, title, subtitle, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ isVisible, title, onClose, children }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const hiddenOffset = useWindowDimensions().height / 2;
   const slideOffset = useSharedValue(hiddenOffset);
@@ -51,7 +50,7 @@ export function SheetPanel({ isVisible, title, subtitle, onClose, children }: Sh
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <TitleBlock title={title} subtitle={subtitle} variant="title" isHeading />
+            <TitleBlock title={title} variant="title" isHeading />
             <IconButton icon="close" accessibilityLabel={t('common.dismiss')} onPress={onClose} />
           </View>
         </View>

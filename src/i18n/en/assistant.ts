@@ -4,14 +4,13 @@ export const assistant = {
   remainingTurns_one: '1 question left today',
   remainingTurns_other: '{{count}} questions left today',
   newSearch: 'New search',
-  historyErrorTitle: 'Couldn’t load your searches',
+  loadError: 'Couldn’t load your searches',
   bar: { title: 'Ask the assistant', example: '“A cabin for 6, under 60k”' },
   signedOut: {
     title: 'Just say what you need',
     message:
       'Sign in to describe your workspace by text or voice, and get a shortlist with a verdict on each space.',
-    action: 'Sign in',
-    prompt: 'Sign in to ask the assistant',
+    signInTitle: 'Sign in to ask the assistant',
   },
   intro: {
     title: 'What do you need?',

@@ -1,5 +1,6 @@
 export const auth = {
   title: 'Sign in to Deskari',
+  signIn: 'Sign in',
   subtitle: 'We’ll send you a 6-digit code. No password needed.',
   kindLabel: 'Sign in with',
   countryCode: '+91',

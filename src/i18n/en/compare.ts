@@ -28,7 +28,6 @@ export const compare = {
     distanceFromCentre: 'Distance from centre',
   },
   highlights: { total: 'Lowest', rating: 'Top rated', distance: 'Nearest' },
-  priceUnits: { seat: '/seat', office: '/office', address: '/address' },
   amenityIncluded: '{{amenity}} at {{spaceName}}: yes',
   amenityMissing: '{{amenity}} at {{spaceName}}: no',
   noValue: '–',

@@ -36,6 +36,7 @@ export const discovery = {
   useMyLocation: 'Use my location',
   price: {
     periods: { day: '/day', monthly: '/month' },
+    units: { seat: '/seat', office: '/office', address: '/address' },
     gstIncluded: 'GST\u00A0included',
     gstExcluded: '+\u00A0GST',
     perSeat: 'Per seat',
@@ -43,7 +44,6 @@ export const discovery = {
     office: 'Office for {{seats}}',
     largestOffice: 'Largest office seats {{seats}}',
     businessAddress: 'Business address',
-    paused: 'Not currently available',
     noOption: { day: 'No day plan', monthly: 'No monthly plan' },
   },
   onboarding: {
@@ -65,7 +65,7 @@ export const discovery = {
     withSpaces: 'Cities with spaces',
     withoutSpaces: 'No spaces yet',
     formerName: '{{state}} · also {{formerName}}',
-    errorTitle: 'Couldn’t load cities',
+    loadError: 'Couldn’t load cities',
     emptyTitle: 'No city found',
     emptyMessage: 'Check the spelling, or try the nearest large city.',
     showAll: 'Show all cities',
@@ -85,7 +85,7 @@ export const discovery = {
     searching: 'Searching…',
     countForTeam: '{{spaceCount}} for {{teamSize}}',
     mapArea: 'Map area',
-    errorTitle: 'Couldn’t load spaces',
+    loadError: 'Couldn’t load spaces',
     filterCount: 'Filters · {{filterCount}}',
     viewModes: { list: 'List', map: 'Map' },
     sortTitle: 'Sort by',

@@ -19,10 +19,8 @@ export const enquiry = {
   },
   form: {
     title: 'Send an enquiry',
-    loadError: 'Couldn’t load this space',
     option: 'Space option',
     optionPlaceholder: 'Choose an option',
-    perSeat: '/seat',
     officeSeats: 'Seats {{seats}}',
     teamSize: 'Team size',
     duration: { day: 'Days', monthly: 'Months' },
@@ -40,8 +38,6 @@ export const enquiry = {
     discard: {
       title: 'Discard this enquiry?',
       message: 'It hasn’t been sent, and what you typed will be lost.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
     },
   },
   errors: {
@@ -79,6 +75,11 @@ export const enquiry = {
     viewEnquiries: 'View my enquiries',
     keepExploring: 'Keep exploring',
   },
+  signedOut: {
+    title: 'Every reply in one place',
+    message: 'Sign in to send enquiries and see what each space says.',
+    signInTitle: 'Sign in to see your enquiries',
+  },
   list: {
     title: 'Enquiries',
     loadError: 'Couldn’t load enquiries',
@@ -98,12 +99,6 @@ export const enquiry = {
     expired: 'No reply in 14 days. See similar spaces',
     reviewInvitation: 'How was it? Write a review',
     unreadCount: '{{count}} unread',
-    signedOut: {
-      title: 'Every reply in one place',
-      message: 'Sign in to send enquiries and see what each space says.',
-      action: 'Sign in',
-      prompt: 'Sign in to see your enquiries',
-    },
     empty: {
       seeker: {
         title: 'No enquiries yet',

@@ -30,7 +30,7 @@ export const errors = {
     passkey_limit_reached: 'You can add 10 passkeys a day.',
     enquiry_limit_reached: 'You can send 20 enquiries a day.',
     message_limit_reached: 'You can send 30 messages a minute.',
-    assistant_turn_limit_reached: 'You have used today’s 30 assistant searches.',
+    assistant_turn_limit_reached: 'You have used today’s 30 questions.',
     assistant_attempt_limit_reached: 'You have asked the assistant too many times today.',
     internal_error: 'Something went wrong on our side. Please try again.',
     code_delivery_failed: 'We couldn’t send your code. Please try again.',

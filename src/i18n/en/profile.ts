@@ -7,7 +7,7 @@ export const profile = {
   signedOut: {
     title: 'Make Deskari yours',
     message: 'Sign in to save spaces, send enquiries and pick up on any phone.',
-    action: 'Sign in',
+    signInTitle: 'Sign in to Deskari',
   },
   defaults: {
     title: 'Search defaults',
@@ -34,8 +34,6 @@ export const profile = {
     discard: {
       title: 'Discard your changes?',
       message: 'Your profile will stay as it was.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
     },
   },
   identities: {
@@ -77,7 +75,7 @@ export const profile = {
     explanation: 'Sign in with your fingerprint, face or screen lock. No code to wait for.',
     emptyTitle: 'No passkeys yet',
     unsupported: 'This phone can’t create passkeys. You can still sign in with a code.',
-    loadFailed: 'Couldn’t load passkeys',
+    loadError: 'Couldn’t load passkeys',
     add: 'Add a passkey',
     added: 'Passkey added',
     addFailed: 'We couldn’t add a passkey. This phone may already have one, or may need a screen lock.',

@@ -30,8 +30,6 @@ export const review = {
     discard: {
       title: 'Discard your review?',
       message: 'What you wrote won’t be kept.',
-      confirm: 'Discard',
-      cancel: 'Keep writing',
     },
   },
 } as const;

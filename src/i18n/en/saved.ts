@@ -12,7 +12,6 @@ export const saved = {
   signedOut: {
     title: 'Keep your shortlist here',
     message: 'Sign in to save spaces and find them again on any phone.',
-    action: 'Sign in',
-    prompt: 'Sign in to see your saved spaces',
+    signInTitle: 'Sign in to see your saved spaces',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const space = {
   browse: 'Browse spaces',
   loadError: 'Couldn’t load this space',
+  unavailable: 'Not currently available',
   notFound: {
     title: 'This space isn’t listed',
     message: 'It may have been removed, or the link may be incomplete.',

@@ -16,7 +16,6 @@ export const thread = {
   enquireAgain: 'Enquire again',
   summary: {
     period: 'From {{date}} · {{duration}}',
-    unavailable: 'Not currently available',
     estimate: 'estimated, with\u00A0GST',
     smallOffice: 'Seats {{seats}}, so there is no estimate',
   },
@@ -52,7 +51,7 @@ export const thread = {
     closed: 'This enquiry is closed. It reopens if {{name}} writes again.',
   },
   dismissReply: 'No reply needed',
-  review: { invitation: 'How was it?', action: 'Write a review' },
+  reviewInvitation: 'How was it?',
   close: {
     action: 'Close enquiry',
     title: 'Close this enquiry?',

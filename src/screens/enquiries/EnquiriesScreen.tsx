@@ -2,9 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignedOutState } from '@/components/app/SignedOutState';
 import { EnquiryBrowser } from '@/components/enquiries/EnquiryBrowser';
 import { EnquiryRoleSwitch } from '@/components/enquiries/EnquiryRoleSwitch';
-import { SignedOutEnquiries } from '@/components/enquiries/SignedOutEnquiries';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
 import { useInitialNotificationRequest } from '@/hooks/useInitialNotificationRequest';
@@ -32,7 +32,7 @@ export function EnquiriesScreen(screenProps: EnquiriesScreenProps): ReactElement
     return (
       <Screen>
         <LargeTitle title={t('enquiry.list.title')} />
-        <SignedOutEnquiries />
+        <SignedOutState feature="enquiry" />
       </Screen>
     );
   }

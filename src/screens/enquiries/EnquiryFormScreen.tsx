@@ -32,9 +32,7 @@ function EnquiryFormContent({
 
   if (spaceQuery.isPending || isPreviousEnquiryLoading) return <EnquiryFormSkeleton />;
   if (spaceQuery.isLoadingError) {
-    return (
-      <ErrorState title={t('enquiry.form.loadError')} error={spaceQuery.error} onRetry={spaceQuery.refetch} />
-    );
+    return <ErrorState title={t('space.loadError')} error={spaceQuery.error} onRetry={spaceQuery.refetch} />;
   }
 
   const space = spaceQuery.data;

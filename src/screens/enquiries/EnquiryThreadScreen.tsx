@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
-import { SignedOutEnquiries } from '@/components/enquiries/SignedOutEnquiries';
+import { SignedOutState } from '@/components/app/SignedOutState';
 import { Thread } from '@/components/thread/Thread';
 import { ThreadFallback } from '@/components/thread/ThreadFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -21,7 +21,11 @@ export function EnquiryThreadScreen({ navigation, route }: RootScreenProps<'Enqu
     return (
       <Screen topColor="surface">
         <ScreenHeader variant="surface" title={t('thread.title')} onBack={navigation.goBack} />
-        {isSignedIn ? <ThreadFallback error={error} onRetry={refetch} /> : <SignedOutEnquiries />}
+        {isSignedIn ? (
+          <ThreadFallback error={error} onRetry={refetch} />
+        ) : (
+          <SignedOutState feature="enquiry" />
+        )}
       </Screen>
     );
   }

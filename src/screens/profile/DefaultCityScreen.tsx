@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { CityPicker } from '@/components/cities/CityPicker';
 import { AccountLayout } from '@/components/profile/AccountLayout';
-import { Notice } from '@/components/ui/Notice';
 import { useUpdateProfile } from '@/hooks/useProfile';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectCity } from '@/store/search.store';
@@ -36,7 +35,7 @@ export function DefaultCityScreen({ navigation }: RootScreenProps<'DefaultCity'>
       background="surface"
       avoidsKeyboard
     >
-      {error && <Notice variant="banner" tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice variant="banner" error={error} />
       <CityPicker
         selectedCityId={isPending ? variables.defaultCityId : user?.defaultCityId}
         onSelect={saveDefaultCity}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
+import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { AccountLayout } from '@/components/profile/AccountLayout';
 import { SettingsScrollView } from '@/components/profile/SettingsScrollView';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -10,7 +10,6 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { Notice } from '@/components/ui/Notice';
 import { useDeleteAccount } from '@/hooks/useEndSession';
 import { useCurrentUser } from '@/store/session.store';
 
@@ -55,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
         </ListSection>
       </SettingsScrollView>
       <BottomBar>
-        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+        <ErrorNotice error={error} />
         <Button
           variant="danger"
           label={t('profile.deletion.submit')}

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import { SignedOutState } from '@/components/app/SignedOutState';
 import { AccountSection } from '@/components/profile/AccountSection';
 import { PasskeyOffer } from '@/components/profile/PasskeyOffer';
 import { ProfileSummary } from '@/components/profile/ProfileSummary';
 import { SearchDefaultsSection } from '@/components/profile/SearchDefaultsSection';
 import { SessionSection } from '@/components/profile/SessionSection';
 import { SettingsScrollView } from '@/components/profile/SettingsScrollView';
-import { SignedOutProfile } from '@/components/profile/SignedOutProfile';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
@@ -26,7 +26,7 @@ export function ProfileScreen(): ReactElement {
     return (
       <Screen>
         <LargeTitle title={t('profile.title')} />
-        <SignedOutProfile />
+        <SignedOutState feature="profile" />
       </Screen>
     );
   }

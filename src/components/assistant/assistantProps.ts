@@ -1,0 +1,11 @@
+import type { Schema } from '@/api/types';
+import type { SendRequest } from '@/hooks/useAskAssistant';
+
+export interface AskProps {
+  canAsk: boolean;
+  onAsk: SendRequest;
+}
+
+export interface TurnProps extends AskProps {
+  turn: Schema<'AssistantTurn'>;
+}
