@@ -10,7 +10,7 @@ export type RouteKey = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string
 
 type LoggedRequest = Pick<Request, 'method' | 'path' | 'query' | 'headers' | 'body'>;
 
-export interface MockApi {
+interface MockApi {
   app: Express;
   records: MockRecords;
   requests: LoggedRequest[];

@@ -19,6 +19,8 @@ declare module 'axios' {
 
 type QueryValue = string | number | boolean | readonly (string | number)[] | null | undefined;
 
+/** The largest `limit` that the API accepts for a list. */
+export const MAX_PAGE_SIZE = 50;
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Joins lists with commas, as the API expects, and omits empty values. */

@@ -34,6 +34,15 @@ export function hasErrorCode<Code extends ApiErrorCode>(
   return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline', 'timeout', 'unreachable');
+}
+
+/** For a request by id. A truncated link has a malformed id, which the server rejects as invalid input. */
+export function isUnknownIdError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'validation_failed');
+}
+
 export function convertToApiError(cause: AxiosError<Partial<Schema<'ErrorResponse'>> | null>): ApiError {
   const { response, message } = cause;
   if (response?.data?.error?.code) {

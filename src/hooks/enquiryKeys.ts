@@ -1,6 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
-
-import { queryClient } from '@/query/queryClient';
+import { queryClient, restartQueries } from '@/query/queryClient';
 
 import { spaceKeys } from './spaceKeys';
 
@@ -13,12 +11,6 @@ export const enquiryKeys = {
   detail: (enquiryId: string) => ['enquiries', 'detail', enquiryId] as const,
   messages: (enquiryId: string) => ['enquiries', 'detail', enquiryId, 'messages'] as const,
 } as const;
-
-async function restartQueries(queryKey: QueryKey): Promise<void> {
-  // Invalidation alone keeps a running first fetch, whose response can predate the change.
-  void queryClient.cancelQueries({ queryKey, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 /** Refetches the lists, the counts and the thread of `enquiryId`, or every thread when it is omitted. */
 export async function invalidateEnquiries(enquiryId?: string): Promise<void> {

@@ -7,7 +7,7 @@ import type { Schema } from '@/api/types';
 import type { AudioClip } from '@/platform';
 import { continueSearch, useTurnContext } from '@/store/assistant.store';
 import { appendToDraft } from '@/store/draft.store';
-import { useSessionStore } from '@/store/session.store';
+import { getAccountId } from '@/store/session.store';
 
 import { cacheNewTurn, invalidateAssistantQueries } from './useAssistantTurns';
 
@@ -46,7 +46,7 @@ function showTurn(turn: Schema<'AssistantTurn'>, { context }: TurnVariables): vo
 
 function restoreDraft(_error: Error, { request, accountId }: TurnVariables): void {
   // A request can fail after its account has signed out.
-  if (accountId !== useSessionStore.getState().accountId) return;
+  if (accountId !== getAccountId()) return;
   // A relaxation's text is a button label, and that button is still on the screen.
   if (request.inputMode === 'voice' || request.relaxedFilter) return;
   appendToDraft(ASSISTANT_DRAFT_KEY, request.text);
@@ -68,7 +68,7 @@ export function useAskAssistant(): AskAssistant {
 
   function sendRequest(request: AssistantRequest): void {
     Keyboard.dismiss();
-    mutation.mutate({ request, context, accountId: useSessionStore.getState().accountId });
+    mutation.mutate({ request, context, accountId: getAccountId() });
   }
 
   return {

@@ -1,12 +1,8 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { getRemainingTurnCount, listTurns } from '@/api/assistant.api';
 import type { Schema } from '@/api/types';
+import { CURSOR_PAGING_OPTIONS, flattenPages, prependItem, type Pages } from '@/query/pagination';
 import { isServingCacheDuringOutage, queryClient } from '@/query/queryClient';
 
 const PAGE_SIZE = 10;
@@ -23,11 +19,9 @@ export function invalidateAssistantQueries(): void {
 }
 
 export function cacheNewTurn(turn: Schema<'AssistantTurn'>): void {
-  queryClient.setQueryData<InfiniteData<Schema<'AssistantTurnPage'>>>(assistantKeys.turns, (data) => {
-    const [firstPage = { items: [], nextCursor: null }, ...olderPages] = data?.pages ?? [];
-    const items = [turn, ...firstPage.items.filter(({ id }) => id !== turn.id)];
-    return { pages: [{ ...firstPage, items }, ...olderPages], pageParams: data?.pageParams ?? [''] };
-  });
+  queryClient.setQueryData<Pages<Schema<'AssistantTurn'>>>(assistantKeys.turns, (data) =>
+    prependItem(data, turn),
+  );
 }
 
 /** Newest first. Requires a signed-in user. */
@@ -35,9 +29,8 @@ export function useAssistantTurns(): UseInfiniteQueryResult<Schema<'AssistantTur
   return useInfiniteQuery({
     queryKey: assistantKeys.turns,
     queryFn: ({ pageParam }) => listTurns({ cursor: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING_OPTIONS,
+    select: flattenPages,
   });
 }
 

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessage';
@@ -13,14 +13,17 @@ interface CodeStep {
   errorMessage: string | undefined;
   isVerifying: boolean;
   isVerified: boolean;
+  resendCount: number;
+  resendMutation: UseMutationResult<void, Error, void>;
   /** Submits the code once `text` completes it. */
   changeText: (text: string) => void;
   submitCode: () => void;
 }
 
-export function useCodeStep(identifier: string, { verifyCode }: CodeActions): CodeStep {
+export function useCodeStep(identifier: string, { requestCode, verifyCode }: CodeActions): CodeStep {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [resendCount, setResendCount] = useState(0);
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: verifyCode,
     onError: (error) => {
@@ -43,5 +46,22 @@ export function useCodeStep(identifier: string, { verifyCode }: CodeActions): Co
     else setErrorMessage(i18n.t('auth.code.incomplete'));
   }
 
-  return { code, errorMessage, isVerifying: isPending, isVerified: isSuccess, changeText, submitCode };
+  const resendMutation = useMutation({
+    mutationFn: () => requestCode(identifier),
+    onSuccess: () => {
+      changeText('');
+      setResendCount(resendCount + 1);
+    },
+  });
+
+  return {
+    code,
+    errorMessage,
+    isVerifying: isPending,
+    isVerified: isSuccess,
+    resendCount,
+    resendMutation,
+    changeText,
+    submitCode,
+  };
 }

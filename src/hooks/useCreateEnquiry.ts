@@ -8,7 +8,7 @@ import type { Schema } from '@/api/types';
 
 import { invalidateSpace } from './spaceKeys';
 import { cacheChangedEnquiry } from './useEnquiry';
-import { refreshCurrentUser } from './useProfile';
+import { invalidateCurrentUser } from './useProfile';
 
 export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, NewEnquiry> {
   const lastAttemptRef = useRef<{ contentHash: string; idempotencyKey: string }>(null);
@@ -27,7 +27,7 @@ export function useCreateEnquiry(): UseMutationResult<Schema<'Enquiry'>, Error, 
     onSuccess: (enquiry) => {
       cacheChangedEnquiry(enquiry);
       // The server fills an empty profile from the contact details.
-      void refreshCurrentUser();
+      void invalidateCurrentUser();
     },
     onError: (error, { spaceId }) => {
       if (hasErrorCode(error, 'space_unavailable', 'plan_option_unavailable')) void invalidateSpace(spaceId);

@@ -5,7 +5,7 @@ import { deleteAccount } from '@/api/user.api';
 import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { usePlatformServices, type PlatformServices } from '@/platform';
-import { endSession, useSessionStore } from '@/store/session.store';
+import { endSession, useSessionToken } from '@/store/session.store';
 import { hideToast, showToast } from '@/store/toast.store';
 
 async function removeAccountFromPhone(services: PlatformServices): Promise<void> {
@@ -18,7 +18,7 @@ async function removeAccountFromPhone(services: PlatformServices): Promise<void>
 /** Does not wait for the server, so it also works offline. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const services = usePlatformServices();
-  const token = useSessionStore((state) => state.token);
+  const token = useSessionToken();
 
   return useMutation({
     mutationFn: async () => {

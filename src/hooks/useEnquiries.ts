@@ -7,6 +7,7 @@ import {
 
 import { getEnquiryCounts, listEnquiries, listInboxSpaces } from '@/api/enquiry.api';
 import type { QueryParams, Schema } from '@/api/types';
+import { CURSOR_PAGING_OPTIONS, flattenPages } from '@/query/pagination';
 import { useIsSignedIn } from '@/store/session.store';
 
 import { enquiryKeys } from './enquiryKeys';
@@ -29,9 +30,8 @@ export function useEnquiries(filter: EnquiryFilter): UseInfiniteQueryResult<Sche
   return useInfiniteQuery({
     queryKey: [...enquiryKeys.lists, filter],
     queryFn: ({ pageParam }) => listEnquiries({ ...buildListParams(filter), cursor: pageParam }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING_OPTIONS,
+    select: flattenPages,
   });
 }
 

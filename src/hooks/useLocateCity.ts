@@ -5,7 +5,8 @@ import { findNearestCity } from '@/api/city.api';
 import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { usePlatformServices, type LocationService, type PositionFailure } from '@/platform';
-import { setDevicePosition } from '@/store/search.store';
+
+import { requestDevicePosition } from './useLocateDevice';
 
 type LocateCityResult =
   { status: 'found'; city: Schema<'City'> } | { status: PositionFailure | 'noCityNearby' };
@@ -17,10 +18,9 @@ interface LocateCityCallbacks {
 }
 
 async function findDeviceCity(location: LocationService): Promise<LocateCityResult> {
-  const result = await location.requestPosition();
+  const result = await requestDevicePosition(location);
   if (result.status !== 'located') return result;
 
-  setDevicePosition(result.position);
   const city = await findNearestCity(result.position);
   return city ? { status: 'found', city } : { status: 'noCityNearby' };
 }

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { markThreadRead } from '@/api/enquiry.api';
 import { hasErrorCode } from '@/api/errors';
+import { markThreadRead } from '@/api/message.api';
 import type { Schema } from '@/api/types';
 
 import { invalidateEnquiries } from './enquiryKeys';

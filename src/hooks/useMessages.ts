@@ -1,18 +1,19 @@
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { listMessages } from '@/api/enquiry.api';
+import { listMessages } from '@/api/message.api';
 import type { Schema } from '@/api/types';
+import { CURSOR_PAGING_OPTIONS, flattenPages, prependItem, type Pages } from '@/query/pagination';
 import { queryClient } from '@/query/queryClient';
 
 import { enquiryKeys } from './enquiryKeys';
 
-type MessagePages = InfiniteData<Schema<'EnquiryMessagePage'>, string>;
+type MessagePages = Pages<Schema<'EnquiryMessage'>>;
 
 export type MessagesQuery = UseInfiniteQueryResult<Schema<'EnquiryMessage'>[]>;
 
 /** A sent message can be cached twice: from its own response and from a refetch that came first. */
-function mergePages({ pages }: MessagePages): Schema<'EnquiryMessage'>[] {
-  const messages = pages.flatMap((page) => page.items);
+function selectMessages(data: MessagePages): Schema<'EnquiryMessage'>[] {
+  const messages = flattenPages(data);
   const messagesBySequence = new Map(messages.map((message) => [message.sequence, message]));
   return [...messagesBySequence.values()].sort((first, second) => first.sequence - second.sequence);
 }
@@ -22,21 +23,16 @@ export function useMessages(enquiryId: string): MessagesQuery {
   return useInfiniteQuery({
     queryKey: enquiryKeys.messages(enquiryId),
     queryFn: ({ pageParam }) => listMessages(enquiryId, pageParam),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: mergePages,
+    ...CURSOR_PAGING_OPTIONS,
+    select: selectMessages,
     staleTime: 0,
   });
 }
 
 export function cacheMessage(message: Schema<'EnquiryMessage'>): void {
-  queryClient.setQueryData<MessagePages>(enquiryKeys.messages(message.enquiryId), (cached) => {
-    const [newestPage = { items: [], nextCursor: null }, ...olderPages] = cached?.pages ?? [];
-    return {
-      pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
-      pageParams: cached?.pageParams ?? [''],
-    };
-  });
+  queryClient.setQueryData<MessagePages>(enquiryKeys.messages(message.enquiryId), (data) =>
+    prependItem(data, message),
+  );
 }
 
 /** Adds a message from the socket to its loaded thread, ahead of the refetch. */
@@ -48,6 +44,6 @@ export function cacheLiveMessage(message: Schema<'EnquiryMessage'>): void {
   // The socket omits the idempotency key, so an own message would appear beside its pending copy.
   const isOwn = message.senderRole === enquiry.viewerRole;
   // After a gap, the read cursor would pass entries that were never displayed.
-  const isNext = mergePages(cachedPages).at(-1)?.sequence === message.sequence - 1;
+  const isNext = selectMessages(cachedPages).at(-1)?.sequence === message.sequence - 1;
   if (isNext && !isOwn) cacheMessage(message);
 }

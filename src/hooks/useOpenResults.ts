@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { replaceSearch, useSearchStore, type SearchSnapshot } from '@/store/search.store';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 
 import { loadCity } from './useCities';
 
@@ -19,7 +18,7 @@ export function useOpenResults(): (snapshot: SearchSnapshot) => void {
   const { mutate } = useMutation({
     mutationFn: applySearch,
     onSuccess: () => navigation.navigate('Results'),
-    onError: (error) => showToast({ message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
   return mutate;
 }

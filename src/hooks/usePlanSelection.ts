@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Schema } from '@/api/types';
 import { usePlan } from '@/store/search.store';
+import { filterOptionsByPlan, findDefaultOption } from '@/utils/planOptions';
 
 export interface PlanSelection {
   plan: Schema<'Plan'>;
@@ -30,13 +31,10 @@ export function usePlanSelection(
   const [selectedOptionId, selectOption] = useState(space.matchedOption?.planOptionId);
 
   const allOptions = planOptions ?? listSummaryOptions(space, searchPlan);
-  const defaultOption = allOptions.find((option) => option.plan === searchPlan) ?? allOptions[0];
-  const plan = selectedPlan ?? defaultOption?.plan ?? searchPlan;
-  const options = allOptions.filter((option) => option.plan === plan);
-  const selectedOption =
-    options.find(({ id }) => id === selectedOptionId) ??
-    options.find(({ teamTotalInr }) => teamTotalInr !== null) ??
-    options[0];
+  const initialOption = allOptions.find((option) => option.plan === searchPlan) ?? allOptions[0];
+  const plan = selectedPlan ?? initialOption?.plan ?? searchPlan;
+  const options = filterOptionsByPlan(allOptions, plan);
+  const selectedOption = options.find(({ id }) => id === selectedOptionId) ?? findDefaultOption(options);
 
   return { plan, options, selectedOption, selectPlan, selectOption };
 }

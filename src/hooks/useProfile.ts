@@ -16,7 +16,7 @@ export const currentUserRefreshOptions = queryOptions({
 
 const { queryKey } = currentUserRefreshOptions;
 
-export function refreshCurrentUser(): Promise<void> {
+export function invalidateCurrentUser(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey });
 }
 

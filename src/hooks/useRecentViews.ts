@@ -4,14 +4,14 @@ import { useEffect } from 'react';
 import { listRecentViews } from '@/api/recent.api';
 import { listSpaceSummaries } from '@/api/space.api';
 import type { QueryParams, Schema } from '@/api/types';
-import { queryClient } from '@/query/queryClient';
+import { restartQueries } from '@/query/queryClient';
 import { addLocalView, useRecentStore } from '@/store/recent.store';
 import { getDevicePosition, getSearchSnapshot } from '@/store/search.store';
 import { useIsSignedIn } from '@/store/session.store';
 
 import { usePriceContext } from './usePriceContext';
 
-const RECENT_KEY = 'recent';
+const RECENT_VIEWS_KEY = ['recent'];
 
 async function listGuestViews(params: QueryParams<'/recent'>): Promise<Schema<'RecentView'>[]> {
   const { localViews } = useRecentStore.getState();
@@ -25,10 +25,8 @@ async function listGuestViews(params: QueryParams<'/recent'>): Promise<Schema<'R
   });
 }
 
-export async function refetchRecentViews(): Promise<void> {
-  // Invalidation alone would reuse a first fetch that started before the change.
-  await queryClient.cancelQueries({ queryKey: [RECENT_KEY] });
-  await queryClient.invalidateQueries({ queryKey: [RECENT_KEY] });
+export function invalidateRecentViews(): Promise<void> {
+  return restartQueries(RECENT_VIEWS_KEY);
 }
 
 /** Newest first: the account's views, or this phone's for a guest. */
@@ -38,7 +36,7 @@ export function useRecentViews(): UseQueryResult<Schema<'RecentView'>[]> {
   const listViews = isSignedIn ? listRecentViews : listGuestViews;
 
   return useQuery({
-    queryKey: [RECENT_KEY, { isSignedIn, ...context }],
+    queryKey: [...RECENT_VIEWS_KEY, { isSignedIn, ...context }],
     queryFn: () => listViews({ ...context, ...getDevicePosition() }),
   });
 }

@@ -7,6 +7,7 @@ import {
 
 import { createReview, listReviews } from '@/api/review.api';
 import type { Schema } from '@/api/types';
+import { CURSOR_PAGING_OPTIONS, flattenPages } from '@/query/pagination';
 import { queryClient } from '@/query/queryClient';
 
 import { spaceKeys } from './spaceKeys';
@@ -15,9 +16,8 @@ export function useReviews(spaceId: string): UseInfiniteQueryResult<Schema<'Revi
   return useInfiniteQuery({
     queryKey: spaceKeys.reviews(spaceId),
     queryFn: ({ pageParam }) => listReviews(spaceId, { cursor: pageParam }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING_OPTIONS,
+    select: flattenPages,
   });
 }
 

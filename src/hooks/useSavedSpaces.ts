@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 
 import { listSavedSpaceIds, listSavedSpaces } from '@/api/saved.api';
 import type { Schema } from '@/api/types';
+import { CURSOR_PAGING_OPTIONS, flattenPages } from '@/query/pagination';
 import { queryClient } from '@/query/queryClient';
 import { getDevicePosition } from '@/store/search.store';
 import { useIsSignedIn } from '@/store/session.store';
@@ -25,10 +26,9 @@ export function useSavedSpaces(): UseInfiniteQueryResult<Schema<'SavedSpace'>[]>
   return useInfiniteQuery({
     queryKey: [...savedKeys.lists, context],
     queryFn: ({ pageParam }) => listSavedSpaces({ ...context, ...getDevicePosition(), cursor: pageParam }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     // The cache outlives an expired session, and a guest must not see it.
-    select: ({ pages }) => (isSignedIn ? pages.flatMap((page) => page.items) : []),
+    select: (data) => (isSignedIn ? flattenPages(data) : []),
     enabled: isSignedIn,
   });
 }

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { createMessage } from '@/api/enquiry.api';
 import { getErrorMessage } from '@/api/errorMessage';
-import { hasErrorCode } from '@/api/errors';
+import { hasErrorCode, isConnectionError } from '@/api/errors';
+import { createMessage } from '@/api/message.api';
 import { appendToDraft } from '@/store/draft.store';
 import {
   addPendingMessage,
@@ -11,7 +11,7 @@ import {
   setPendingMessageStatus,
   type PendingMessage,
 } from '@/store/pendingMessage.store';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 
 import { invalidateEnquiries } from './enquiryKeys';
 import { cacheMessage } from './useMessages';
@@ -24,7 +24,7 @@ interface MessageSender {
 
 /** A connection failure needs no explanation beyond "Not sent". */
 function getFailureReason(error: Error): string | undefined {
-  return hasErrorCode(error, 'offline', 'timeout', 'unreachable') ? undefined : getErrorMessage(error);
+  return isConnectionError(error) ? undefined : getErrorMessage(error);
 }
 
 export function useSendMessage(enquiryId: string): MessageSender {
@@ -47,7 +47,7 @@ export function useSendMessage(enquiryId: string): MessageSender {
     onError: (error, message) => {
       if (hasErrorCode(error, 'duplicate_enquiry') && error.enquiryId) {
         moveToOpenThread(message, error.enquiryId);
-        showToast({ message: getErrorMessage(error) });
+        showErrorToast(error);
       } else {
         setPendingMessageStatus(message.idempotencyKey, 'failed', getFailureReason(error));
       }

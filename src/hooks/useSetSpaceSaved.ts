@@ -1,11 +1,10 @@
 import { useMutation, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { removeSavedSpace, saveSpace } from '@/api/saved.api';
 import type { Schema } from '@/api/types';
 import { queryClient } from '@/query/queryClient';
-import { useSessionStore } from '@/store/session.store';
-import { showToast } from '@/store/toast.store';
+import { getAccountId } from '@/store/session.store';
+import { showErrorToast } from '@/store/toast.store';
 
 import { invalidateSavedSpaces, savedKeys } from './useSavedSpaces';
 
@@ -45,12 +44,12 @@ async function applyOptimisticChange(change: SavedChange): Promise<CacheSnapshot
 
   updateCachedIds(change);
   if (!change.isSaved) removeFromCachedLists(change.spaceId);
-  return { accountId: useSessionStore.getState().accountId, lists };
+  return { accountId: getAccountId(), lists };
 }
 
 function rollBackChange({ spaceId, isSaved }: SavedChange, snapshot: CacheSnapshot): void {
   // A request can fail after its account has signed out.
-  if (snapshot.accountId !== useSessionStore.getState().accountId) return;
+  if (snapshot.accountId !== getAccountId()) return;
 
   updateCachedIds({ spaceId, isSaved: !isSaved });
   for (const [queryKey, list] of snapshot.lists) queryClient.setQueryData(queryKey, list);
@@ -66,7 +65,7 @@ export function useSetSpaceSaved(): (change: SavedChange) => void {
     onMutate: applyOptimisticChange,
     onError: (error, change, snapshot) => {
       if (snapshot) rollBackChange(change, snapshot);
-      showToast({ message: getErrorMessage(error) });
+      showErrorToast(error);
     },
     onSettled: () => {
       // An earlier refetch would overwrite the optimistic state of the queued changes.

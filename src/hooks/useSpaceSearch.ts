@@ -11,6 +11,7 @@ import {
 import { searchSpaces, type SearchParams } from '@/api/search.api';
 import type { Schema } from '@/api/types';
 import type { MapBounds } from '@/platform';
+import { CURSOR_PAGING_OPTIONS, flattenPages } from '@/query/pagination';
 import { getDevicePosition, type SearchSnapshot } from '@/store/search.store';
 
 const MAX_PIN_COUNT = 200;
@@ -32,11 +33,12 @@ function fetchSearchPage(params: SearchParams, signal: AbortSignal): Promise<Sch
   return searchSpaces({ ...params, ...getDevicePosition() }, signal);
 }
 
-function mergePages({ pages }: InfiniteData<Schema<'SearchPage'>>): SearchResults {
+function selectSearchResults(data: InfiniteData<Schema<'SearchPage'>>): SearchResults {
+  const [firstPage] = data.pages;
   return {
-    items: pages.flatMap((page) => page.items),
-    totalCount: pages[0]?.totalCount ?? 0,
-    relaxations: pages[0]?.relaxations ?? [],
+    items: flattenPages(data),
+    totalCount: firstPage?.totalCount ?? 0,
+    relaxations: firstPage?.relaxations ?? [],
   };
 }
 
@@ -44,9 +46,8 @@ export function useSearchResults(criteria: SearchCriteria): UseInfiniteQueryResu
   return useInfiniteQuery({
     queryKey: ['search', 'list', criteria],
     queryFn: ({ pageParam, signal }) => fetchSearchPage({ ...criteria, cursor: pageParam }, signal),
-    initialPageParam: '',
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: mergePages,
+    ...CURSOR_PAGING_OPTIONS,
+    select: selectSearchResults,
   });
 }
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { hasErrorCode } from '@/api/errors';
 import { registerDevice } from '@/api/push.api';
 import { usePlatformServices, type SecureStorage } from '@/platform';
-import { useSessionStore } from '@/store/session.store';
+import { useSessionToken } from '@/store/session.store';
 
 const DEVICE_TOKEN_KEY = 'deviceToken';
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -40,7 +40,7 @@ function startRegistration(secureStorage: SecureStorage): () => void {
 /** Registers this phone for pushes in each session, and schedules their collection in the background. */
 export function DeviceRegistrationListener(): null {
   const { secureStorage, pushCollectionTask } = usePlatformServices();
-  const sessionToken = useSessionStore((state) => state.token);
+  const sessionToken = useSessionToken();
 
   useEffect(() => {
     if (sessionToken === null) {

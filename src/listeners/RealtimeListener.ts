@@ -4,16 +4,16 @@ import { useEffect } from 'react';
 import { connectRealtime } from '@/api/realtime';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
 import { cacheLiveMessage } from '@/hooks/useMessages';
-import { refreshCurrentUser } from '@/hooks/useProfile';
+import { invalidateCurrentUser } from '@/hooks/useProfile';
 import { usePlatformServices } from '@/platform';
-import { useSessionStore } from '@/store/session.store';
+import { useSessionToken } from '@/store/session.store';
 
 import { collectPushes } from './collectPushes';
 
 /** Keeps enquiries and pushes current over a socket while a user is signed in. */
 export function RealtimeListener(): null {
   const { notifications } = usePlatformServices();
-  const token = useSessionStore((state) => state.token);
+  const token = useSessionToken();
 
   useEffect(() => {
     if (token === null) return;
@@ -33,7 +33,7 @@ export function RealtimeListener(): null {
     socket.on('push:pending', () => collectPushes(notifications));
     // The server disconnects a revoked session. The 401 response to this request then opens Sign in.
     socket.on('disconnect', (reason) => {
-      if (reason === 'io server disconnect') void refreshCurrentUser();
+      if (reason === 'io server disconnect') void invalidateCurrentUser();
     });
     const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
       if (isFocused) fetchMissedChanges();

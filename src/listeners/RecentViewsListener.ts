@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { mergeRecentViews } from '@/api/recent.api';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { refetchRecentViews } from '@/hooks/useRecentViews';
+import { invalidateRecentViews } from '@/hooks/useRecentViews';
 import { removeLocalViews, useRecentStore, type LocalView } from '@/store/recent.store';
 import { useSessionStore } from '@/store/session.store';
 
@@ -16,14 +16,14 @@ export function RecentViewsListener(): null {
     mutationFn: (views: LocalView[]) => mergeRecentViews(views),
     onSuccess: (_result, views) => {
       removeLocalViews(views);
-      return refetchRecentViews();
+      return invalidateRecentViews();
     },
   });
 
   useEffect(() => {
     if (isOffline || localViews.length === 0) return;
     if (hasToken) uploadViews(localViews);
-    else void refetchRecentViews();
+    else void invalidateRecentViews();
   }, [localViews, hasToken, isOffline, uploadViews]);
 
   return null;

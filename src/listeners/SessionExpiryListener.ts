@@ -7,7 +7,7 @@ import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { promptSignIn } from '@/navigation/promptSignIn';
 import { usePlatformServices, type PlatformServices } from '@/platform';
-import { discardToken, suspendSession, useSessionStore } from '@/store/session.store';
+import { discardToken, getAccountId, suspendSession, useSessionStore } from '@/store/session.store';
 
 function isCurrentUser(userId: string | undefined): boolean {
   return userId !== undefined && userId === useSessionStore.getState().user?.id;
@@ -41,7 +41,7 @@ async function replayAfterSignIn(services: PlatformServices, error: unknown): Pr
 /** Keeps a mutation's `onSuccess` from caching the data of an account that has left the phone. */
 function rejectAfterSignOut(response: AxiosResponse): AxiosResponse {
   const { userId, url } = response.config;
-  if (userId === undefined || userId === useSessionStore.getState().accountId) return response;
+  if (userId === undefined || userId === getAccountId()) return response;
   throw new ApiError({
     code: 'unauthenticated',
     message: `User ${userId} signed out before ${url} responded`,

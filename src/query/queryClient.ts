@@ -1,4 +1,4 @@
-import { QueryClient, type QueryState } from '@tanstack/react-query';
+import { QueryClient, type QueryKey, type QueryState } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns/milliseconds';
 
 import { hasErrorCode } from '@/api/errors';
@@ -26,3 +26,13 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Invalidation alone keeps a running first fetch, whose response can predate a change. */
+export async function restartQueries(queryKey: QueryKey): Promise<void> {
+  void queryClient.cancelQueries({ queryKey, type: 'active' });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export function refetchActiveQueries(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active' });
+}

@@ -6,7 +6,7 @@ export const MIN_COMPARE_COUNT = 2;
 export const MAX_COMPARE_COUNT = 4;
 
 /** The fields that the tray shows without a request. */
-export type CompareEntry = Pick<Schema<'SpaceSummary'>, 'id' | 'name' | 'cardPhotoUrl'>;
+type CompareEntry = Pick<Schema<'SpaceSummary'>, 'id' | 'name' | 'cardPhotoUrl'>;
 
 interface CompareState {
   entries: CompareEntry[];

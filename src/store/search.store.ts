@@ -48,6 +48,10 @@ export function usePlan(): Schema<'Plan'> {
   return useSearchStore((state) => state.plan);
 }
 
+export function useFilters(): SearchFilters {
+  return useSearchStore((state) => state.filters);
+}
+
 export function useTeamSize(): number {
   return useSearchStore((state) => state.filters.teamSize);
 }

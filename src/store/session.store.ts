@@ -7,7 +7,7 @@ import { createPersistedStore, resetAccountStores } from './persistedStore';
 
 const TOKEN_KEY = 'sessionToken';
 
-export interface Session {
+interface Session {
   token: string;
   user: Schema<'User'>;
 }
@@ -34,6 +34,14 @@ export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.user !== null);
 }
 
+export function useSessionToken(): string | null {
+  return useSessionStore((state) => state.token);
+}
+
+export function getAccountId(): string | null {
+  return useSessionStore.getState().accountId;
+}
+
 /** Pairs the hydrated user with the token in secure storage. */
 export async function restoreSession({ secureStorage }: PlatformServices): Promise<void> {
   const { user } = useSessionStore.getState();
@@ -43,7 +51,7 @@ export async function restoreSession({ secureStorage }: PlatformServices): Promi
 }
 
 export async function startSession(services: PlatformServices, { token, user }: Session): Promise<void> {
-  const previousAccountId = useSessionStore.getState().accountId;
+  const previousAccountId = getAccountId();
   await services.secureStorage.setItem(TOKEN_KEY, token);
   useSessionStore.setState({ token, user, accountId: user.id });
 

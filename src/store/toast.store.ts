@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { getErrorMessage } from '@/api/errorMessage';
+
 export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -16,6 +18,10 @@ export const useToastStore = create<ToastState>(() => ({ toast: null, bottomBarH
 /** Replaces the visible toast, if any. */
 export function showToast(toast: ToastContent): void {
   useToastStore.setState({ toast });
+}
+
+export function showErrorToast(error: Error): void {
+  showToast({ message: getErrorMessage(error) });
 }
 
 export function hideToast(): void {

@@ -54,6 +54,10 @@ export function formatCalendarDate(calendarDate: string, style: keyof typeof DAT
   return format(parseCalendarDate(calendarDate), DATE_PATTERNS[style]);
 }
 
+export function formatDateInIndia(instant: string, style: keyof typeof DATE_PATTERNS): string {
+  return formatCalendarDate(getDateInIndia(instant), style);
+}
+
 /** Returns the time in India at `instant`, such as "11:42 am". */
 export function formatTime(instant: Date | string): string {
   const indiaTime = addIndiaOffset(instant);

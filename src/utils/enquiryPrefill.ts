@@ -3,6 +3,7 @@ import type { Schema } from '@/api/types';
 import { addToCalendarDate, getTodayInIndia } from './date';
 import type { EnquiryFormValues } from './enquirySchema';
 import { formatPhoneNumber } from './phone';
+import { findPlanOption } from './planOptions';
 
 interface PrefillSources {
   space: Schema<'SpaceDetail'>;
@@ -12,13 +13,6 @@ interface PrefillSources {
   previousEnquiry?: Schema<'Enquiry'>;
   /** What the user typed in the thread of `previousEnquiry` and could not send. */
   unsentText?: string;
-}
-
-export function findPlanOption(
-  space: Schema<'SpaceDetail'>,
-  planOptionId: string | undefined,
-): Schema<'PlanOption'> | undefined {
-  return space.planOptions.find((option) => option.id === planOptionId);
 }
 
 /** A previous enquiry takes precedence over the search and the profile, wherever it is still valid. */

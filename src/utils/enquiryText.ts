@@ -2,14 +2,10 @@ import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 
 import { formatCalendarDate } from './date';
-import { formatPeopleCount, joinLabels } from './spaceLabels';
+import { formatPeopleCount } from './spaceLabels';
+import { joinLabels, preventLineBreaks } from './text';
 
 type Enquiry = Schema<'Enquiry'>;
-
-/** Uses no-break spaces, so that a date or a quantity wraps as one word. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
 
 /** Such as "Needs reply · 3". A count of zero is omitted. */
 export function appendCount(label: string, count = 0): string {

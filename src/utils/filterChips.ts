@@ -2,6 +2,7 @@ import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 
 import { formatInr } from './currency';
+import { formatRating } from './rating';
 import { CLEARED_FILTER_VALUES, MIN_TEAM_SIZE, toggleValue, type SearchFilters } from './searchFilters';
 import { formatPeopleCount, getAmenityLabel, getSpaceTypeLabel } from './spaceLabels';
 
@@ -46,6 +47,6 @@ export function listFilterChips(filters: SearchFilters): FilterChip[] {
     addChip('amenities', getAmenityLabel(amenity), { amenities: toggleValue(amenities, amenity) });
   }
   if (minRating)
-    addChip('minRating', i18n.t('discovery.filters.ratingChip', { rating: minRating.toFixed(1) }));
+    addChip('minRating', i18n.t('discovery.filters.ratingChip', { rating: formatRating(minRating) }));
   return chips;
 }

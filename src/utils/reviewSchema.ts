@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const RATINGS = [1, 2, 3, 4, 5] as const;
+import { RATINGS } from './rating';
+
 export const MAX_REVIEW_LENGTH = 1000;
 
 export const reviewSchema = z.object({

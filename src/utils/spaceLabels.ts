@@ -1,6 +1,9 @@
 import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 
+import { MIN_TEAM_SIZE } from './searchFilters';
+import { joinLabels } from './text';
+
 export function getPlanLabel(plan: Schema<'Plan'>): string {
   return i18n.t(`discovery.plans.${plan}`);
 }
@@ -21,6 +24,13 @@ export function formatSpaceCount(count: number): string {
   return i18n.t('discovery.spaceCount', { count });
 }
 
+/** Such as "12 spaces for 6". The default `teamSize` is omitted. */
+export function formatSpaceCountForTeam(count: number, teamSize: number): string {
+  const spaceCount = formatSpaceCount(count);
+  if (teamSize === MIN_TEAM_SIZE) return spaceCount;
+  return i18n.t('discovery.spaceCountForTeam', { spaceCount, teamSize });
+}
+
 export function formatDistance({
   distanceKm,
   isDistanceFromCentre,
@@ -29,6 +39,6 @@ export function formatDistance({
   return i18n.t(isDistanceFromCentre ? 'discovery.distanceFromCentre' : 'discovery.distance', { distance });
 }
 
-export function joinLabels(labels: string[]): string {
-  return labels.join(' · ');
+export function formatTypeAndLocality({ type, locality }: Schema<'SpaceSummary'>): string {
+  return joinLabels([getSpaceTypeLabel(type), locality]);
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessage';
-import { hasErrorCode } from '@/api/errors';
+import { isConnectionError } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 interface ErrorStateProps {
@@ -16,7 +16,7 @@ export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactEle
 
   return (
     <EmptyState
-      icon={hasErrorCode(error, 'offline', 'timeout', 'unreachable') ? 'cloud-offline' : 'construct'}
+      icon={isConnectionError(error) ? 'cloud-offline' : 'construct'}
       badgeIcon="alert"
       title={title}
       message={getErrorMessage(error)}

@@ -7,12 +7,6 @@ import { colors, spacing } from '@/theme';
 
 import { RetryNotice } from './RetryNotice';
 
-/** For a list's `onEndReached`. After a failure only the footer's button retries. */
-export function loadNextPage(query: UseInfiniteQueryResult): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-    void query.fetchNextPage();
-}
-
 export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
   const { t } = useTranslation();
 

@@ -2,8 +2,9 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
-import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { PagingFooter } from '@/components/app/PagingFooter';
 import { useAssistantTurns } from '@/hooks/useAssistantTurns';
+import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';
 

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,18 +27,8 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
   const { kind, actions, resetStep } = identifierStep;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { code, errorMessage, isVerifying, isVerified, changeText, submitCode } = useCodeStep(
-    recipient,
-    actions,
-  );
-  const [resendCount, setResendCount] = useState(0);
-  const resendMutation = useMutation({
-    mutationFn: () => actions.requestCode(recipient),
-    onSuccess: () => {
-      changeText('');
-      setResendCount(resendCount + 1);
-    },
-  });
+  const codeStep = useCodeStep(recipient, actions);
+  const { code, errorMessage, isVerifying, isVerified, resendCount, resendMutation } = codeStep;
 
   // Unmounting during verification would lose the action that follows a success.
   function changeRecipient(): void {
@@ -67,7 +56,7 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
           <InlineButton label={t(`auth.${kind}.change`)} onPress={changeRecipient} />
         </View>
       </View>
-      <CodeField code={code} error={errorMessage} onChangeText={changeText} />
+      <CodeField code={code} error={errorMessage} onChangeText={codeStep.changeText} />
       <ErrorNotice error={resendMutation.error} />
       {resendMutation.isSuccess && !errorMessage && (
         <Notice icon="checkmark-circle-outline" message={t('auth.code.resent')} />
@@ -75,7 +64,7 @@ export function CodeVerification({ recipient, identifierStep }: CodeVerification
       <Button
         label={t('auth.code.submit')}
         isBusy={isVerifying || isVerified}
-        onPress={submitCode}
+        onPress={codeStep.submitCode}
         style={styles.submit}
       />
       <ResendButton key={resendCount} isBusy={resendMutation.isPending} onPress={resendMutation.mutate} />

@@ -9,7 +9,8 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 import { describeReplyTime, formatReplyDuration } from '@/utils/replyTime';
-import { formatDistance, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+import { formatDistance, formatTypeAndLocality } from '@/utils/spaceLabels';
+import { joinLabels } from '@/utils/text';
 
 import { FactTile } from './FactTile';
 
@@ -61,7 +62,7 @@ export function SpaceOverview({ space, detail }: SpaceOverviewProps): ReactEleme
           <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} />
         </View>
         <Typography variant="small" color="textSecondary">
-          {joinLabels([getSpaceTypeLabel(space.type), space.locality, formatDistance(space)])}
+          {joinLabels([formatTypeAndLocality(space), formatDistance(space)])}
         </Typography>
       </View>
       <View style={styles.tiles}>

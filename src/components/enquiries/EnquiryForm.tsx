@@ -15,8 +15,8 @@ import { useEstimate } from '@/hooks/useEstimate';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { showToast } from '@/store/toast.store';
-import { findPlanOption } from '@/utils/enquiryPrefill';
 import { MAX_ENQUIRY_MESSAGE_LENGTH, type EnquiryFormValues } from '@/utils/enquirySchema';
+import { findPlanOption } from '@/utils/planOptions';
 
 import { EnquiryTextField } from './EnquiryTextField';
 import { EstimateSummary } from './EstimateSummary';

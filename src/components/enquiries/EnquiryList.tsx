@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
-import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { PagingFooter } from '@/components/app/PagingFooter';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
 import { useEnquiries, type EnquiryFilter } from '@/hooks/useEnquiries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 
 import { EmptyEnquiryList } from './EmptyEnquiryList';

@@ -8,8 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { colors, radii, spacing } from '@/theme';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatReplyDue, preventLineBreaks } from '@/utils/enquiryText';
+import { formatDuration, formatReplyDue } from '@/utils/enquiryText';
 import { formatPeopleCount } from '@/utils/spaceLabels';
+import { preventLineBreaks } from '@/utils/text';
 
 export function EnquiryTimeline({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
 import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
 import { formatInr } from '@/utils/currency';
-import { findPlanOption } from '@/utils/enquiryPrefill';
+import { filterOptionsByPlan, findDefaultOption, findPlanOption } from '@/utils/planOptions';
 import { getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
-import { joinLabels } from '@/utils/spaceLabels';
+import { joinLabels } from '@/utils/text';
 
 interface PlanOptionFieldsProps {
   form: EnquiryFormApi;
@@ -22,10 +22,6 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
   const planField = useField({ form, name: 'plan' });
   const optionField = useField({ form, name: 'planOptionId' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function listOptions(plan: Schema<'Plan'>): Schema<'PlanOption'>[] {
-    return space.planOptions.filter((option) => option.plan === plan);
-  }
 
   function formatPrice({ isPerSeat, priceInr, plan }: Schema<'PlanOption'>): string {
     return formatInr(priceInr) + (isPerSeat ? t('discovery.price.units.seat') : getPeriodLabel(plan));
@@ -40,8 +36,7 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
 
   function changePlan(plan: Schema<'Plan'>): void {
     if (plan === planField.state.value) return;
-    const options = listOptions(plan);
-    const option = options.find(({ teamTotalInr }) => teamTotalInr !== null) ?? options[0];
+    const option = findDefaultOption(filterOptionsByPlan(space.planOptions, plan));
 
     planField.handleChange(plan);
     optionField.handleChange(option?.id ?? '');
@@ -68,7 +63,7 @@ export function PlanOptionFields({ form, space }: PlanOptionFieldsProps): ReactE
       <OptionSheet
         isVisible={isSheetVisible}
         title={t('enquiry.form.option')}
-        options={listOptions(planField.state.value).map((option) => ({
+        options={filterOptionsByPlan(space.planOptions, planField.state.value).map((option) => ({
           value: option.id,
           label: option.label,
           description: describeOption(option),

@@ -8,7 +8,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stepper } from '@/components/ui/Stepper';
-import { replaceFilters, useSearchStore } from '@/store/search.store';
+import { replaceFilters, useFilters } from '@/store/search.store';
 import { spacing } from '@/theme';
 import { buildFilterFormValues, parseFilterForm, validateFilterForm } from '@/utils/filterForm';
 import { DEFAULT_FILTERS, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/utils/searchFilters';
@@ -29,7 +29,7 @@ interface FiltersSheetProps {
 /** Edits a draft of the filters. Change its `key` on each opening to discard the previous draft. */
 export function FiltersSheet({ isVisible, scope, onClose }: FiltersSheetProps): ReactElement {
   const { t } = useTranslation();
-  const appliedFilters = useSearchStore((state) => state.filters);
+  const appliedFilters = useFilters();
   const form = useForm({
     defaultValues: buildFilterFormValues(appliedFilters),
     validators: { onChange: ({ value }) => validateFilterForm(value) },

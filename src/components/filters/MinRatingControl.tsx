@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { formatRating } from '@/utils/rating';
 
 const MIN_RATINGS = [3.5, 4, 4.5];
 
@@ -14,7 +15,7 @@ export function MinRatingControl({ value, onChange }: MinRatingControlProps): Re
   const { t } = useTranslation();
   const ratingOptions = MIN_RATINGS.map((rating) => ({
     value: rating,
-    label: t('discovery.filters.ratingOption', { rating: rating.toFixed(1) }),
+    label: t('discovery.filters.ratingOption', { rating: formatRating(rating) }),
   }));
 
   return (

@@ -1,28 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '@/api/types';
-import { applySearch } from '@/hooks/useOpenResults';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
 import { useRecentViews } from '@/hooks/useRecentViews';
-import { usePlan } from '@/store/search.store';
+import { useResumeView } from '@/hooks/useResumeView';
 
 import { HomeSection } from './HomeSection';
 import { SpaceStrip } from './SpaceStrip';
 
 export function RecentViewsSection(): ReactElement | null {
   const { t } = useTranslation();
-  const plan = usePlan();
   const { data: views = [] } = useRecentViews();
-  const openSpace = useOpenSpace();
-  const { mutate: restoreSearch } = useMutation({ mutationFn: applySearch });
-
-  // The space also opens when its search cannot be restored, as with an uncached city while offline.
-  function resumeView(view: Schema<'RecentView'>): void {
-    const snapshot = { cityId: view.cityId, plan, ...view.filterSnapshot };
-    restoreSearch(snapshot, { onSettled: () => openSpace(view) });
-  }
+  const resumeView = useResumeView();
 
   if (views.length === 0) return null;
   return (

@@ -4,21 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRemovePasskey } from '@/hooks/usePasskeys';
-import { formatCalendarDate, getDateInIndia } from '@/utils/date';
+import { formatDateInIndia } from '@/utils/date';
 
 import { RemoveButton } from './RemoveButton';
-
-function formatDate(instant: string): string {
-  return formatCalendarDate(getDateInIndia(instant), 'dayMonthYear');
-}
 
 export function PasskeyRow({ passkey }: { passkey: Schema<'Passkey'> }): ReactElement {
   const { t } = useTranslation();
   const removeMutation = useRemovePasskey();
+  const { createdAt, lastUsedAt } = passkey;
   const name = passkey.providerName ?? t('profile.passkeys.unnamed');
   const lines = [
-    t('profile.passkeys.addedOn', { date: formatDate(passkey.createdAt) }),
-    passkey.lastUsedAt && t('profile.passkeys.lastUsedOn', { date: formatDate(passkey.lastUsedAt) }),
+    t('profile.passkeys.addedOn', { date: formatDateInIndia(createdAt, 'dayMonthYear') }),
+    lastUsedAt && t('profile.passkeys.lastUsedOn', { date: formatDateInIndia(lastUsedAt, 'dayMonthYear') }),
   ];
 
   return (

@@ -9,15 +9,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { colors, radii, spacing } from '@/theme';
 import { formatPhoneNumber } from '@/utils/phone';
-import { joinLabels } from '@/utils/spaceLabels';
+import { joinLabels, preventLineBreaks } from '@/utils/text';
 
 const MAX_LARGE_NAME_LENGTH = 22;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function ProfileSummary({ user }: { user: Schema<'User'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const contact = user.phone ? formatPhoneNumber(user.phone).replaceAll(' ', NO_BREAK_SPACE) : user.email;
+  const contact = user.phone ? preventLineBreaks(formatPhoneNumber(user.phone)) : user.email;
   const hasLongName = user.name.length > MAX_LARGE_NAME_LENGTH;
 
   function openEditor(): void {

@@ -2,10 +2,9 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 
 interface RemoveButtonProps {
   itemId: string;
@@ -28,7 +27,7 @@ export function RemoveButton({
 
   function confirmRemoval(): void {
     setIsConfirming(false);
-    mutation.mutate(itemId, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
+    mutation.mutate(itemId, { onError: showErrorToast });
   }
 
   return (

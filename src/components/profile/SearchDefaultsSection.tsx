@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { PLANS } from '@/components/spaces/spaceAttributes';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,7 +10,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useCities } from '@/hooks/useCities';
 import { useUpdateProfile } from '@/hooks/useProfile';
 import { selectPlan } from '@/store/search.store';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 import { getPlanLabel } from '@/utils/spaceLabels';
 
 export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): ReactElement {
@@ -30,7 +29,7 @@ export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): React
       { defaultPlan },
       {
         onSuccess: () => selectPlan(defaultPlan),
-        onError: (error) => showToast({ message: getErrorMessage(error) }),
+        onError: showErrorToast,
       },
     );
   }

@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlatformServices, type Coordinates, type PositionResult } from '@/platform';
-import { setDevicePosition } from '@/store/search.store';
-import { showToast } from '@/store/toast.store';
+import { useLocateDevice } from '@/hooks/useLocateDevice';
+import type { Coordinates } from '@/platform';
 
 interface MyLocationButtonProps {
   onLocated: (position: Coordinates) => void;
@@ -15,21 +13,7 @@ interface MyLocationButtonProps {
 
 export function MyLocationButton({ onLocated, style }: MyLocationButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { location } = usePlatformServices();
-
-  function handleResult(result: PositionResult): void {
-    if (result.status !== 'located') {
-      showToast({ message: t(`discovery.locationFailures.${result.status}`) });
-      return;
-    }
-    setDevicePosition(result.position);
-    onLocated(result.position);
-  }
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => location.requestPosition(),
-    onSuccess: handleResult,
-  });
+  const { locateDevice, isLocating } = useLocateDevice(onLocated);
 
   return (
     <IconButton
@@ -37,8 +21,8 @@ export function MyLocationButton({ onLocated, style }: MyLocationButtonProps): R
       variant="floating"
       color="primary"
       accessibilityLabel={t('discovery.map.showMyLocation')}
-      isDisabled={isPending}
-      onPress={mutate}
+      isDisabled={isLocating}
+      onPress={locateDevice}
       style={style}
     />
   );

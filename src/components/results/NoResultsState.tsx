@@ -5,17 +5,12 @@ import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocalities } from '@/hooks/useCities';
-import {
-  replaceFilters,
-  updateFilters,
-  usePlan,
-  useSearchStore,
-  useSelectedCity,
-} from '@/store/search.store';
+import { replaceFilters, updateFilters, useFilters, usePlan, useSelectedCity } from '@/store/search.store';
 import { formatInr } from '@/utils/currency';
 import { listFilterChips } from '@/utils/filterChips';
 import { CLEARED_FILTER_VALUES, DEFAULT_FILTERS } from '@/utils/searchFilters';
-import { formatSpaceCount, joinLabels } from '@/utils/spaceLabels';
+import { formatSpaceCount } from '@/utils/spaceLabels';
+import { joinLabels } from '@/utils/text';
 
 import { EmptyCityState } from './EmptyCityState';
 
@@ -31,7 +26,7 @@ export function NoResultsState({ relaxations, onClearBounds }: NoResultsStatePro
   const { t } = useTranslation();
   const city = useSelectedCity();
   const plan = usePlan();
-  const filters = useSearchStore((state) => state.filters);
+  const filters = useFilters();
   const isCityEmpty = useLocalities(city.id).data?.length === 0;
 
   const activeFilters = listFilterChips(filters).map(({ filter }) => filter);

@@ -6,12 +6,13 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { ErrorState } from '@/components/app/ErrorState';
-import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { PagingFooter } from '@/components/app/PagingFooter';
 import { SpaceCard, SpaceCardSkeleton } from '@/components/spaces/SpaceCard';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenSpace } from '@/hooks/useOpenSpace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { SearchResults } from '@/hooks/useSpaceSearch';
+import { loadNextPage } from '@/query/pagination';
 import { usePlan } from '@/store/search.store';
 import { spacing } from '@/theme';
 

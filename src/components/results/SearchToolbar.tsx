@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RemovableChip } from '@/components/ui/RemovableChip';
-import { selectSort, updateFilters, useSearchStore } from '@/store/search.store';
+import { selectSort, updateFilters, useFilters, useSearchStore } from '@/store/search.store';
 import { spacing } from '@/theme';
 import { listFilterChips } from '@/utils/filterChips';
 
@@ -24,7 +24,7 @@ interface SearchToolbarProps {
 export function SearchToolbar({ scope, onClearBounds }: SearchToolbarProps): ReactElement {
   const { t } = useTranslation();
   const sort = useSearchStore((state) => state.sort);
-  const filterChips = listFilterChips(useSearchStore((state) => state.filters));
+  const filterChips = listFilterChips(useFilters());
   const [visibleSheet, setVisibleSheet] = useState<'filters' | 'sort' | null>(null);
   const [filtersSheetKey, setFiltersSheetKey] = useState(0);
 

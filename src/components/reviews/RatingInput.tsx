@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { RATINGS } from '@/utils/reviewSchema';
+import { RATINGS } from '@/utils/rating';
 
 interface RatingInputProps {
   /** 0 until a star is selected. */

@@ -6,6 +6,7 @@ import type { Schema } from '@/api/types';
 import { StarRow } from '@/components/ui/StarRow';
 import { Typography } from '@/components/ui/Typography';
 import { colors, radii, spacing } from '@/theme';
+import { formatRating } from '@/utils/rating';
 
 export function RatingSummary({ space }: { space: Schema<'SpaceDetail'> }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function RatingSummary({ space }: { space: Schema<'SpaceDetail'> }): Reac
   return (
     <View style={styles.summary}>
       <View>
-        <Typography variant="display">{ratingAvg.toFixed(1)}</Typography>
+        <Typography variant="display">{formatRating(ratingAvg)}</Typography>
         <StarRow rating={ratingAvg} />
       </View>
       <View style={styles.breakdown}>

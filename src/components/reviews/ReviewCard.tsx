@@ -10,7 +10,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StarRow } from '@/components/ui/StarRow';
 import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
-import { formatCalendarDate, getDateInIndia } from '@/utils/date';
+import { formatDateInIndia } from '@/utils/date';
 
 export function ReviewCard({ review }: { review: Schema<'Review'> }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ReviewCard({ review }: { review: Schema<'Review'> }): ReactEleme
             {review.authorName ?? t('review.anonymousAuthor')}
           </Typography>
           <Typography variant="caption" color="textSecondary">
-            {formatCalendarDate(getDateInIndia(review.createdAt), 'monthYear')}
+            {formatDateInIndia(review.createdAt, 'monthYear')}
           </Typography>
         </View>
         <StarRow rating={review.rating} />

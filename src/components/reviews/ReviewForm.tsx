@@ -22,7 +22,7 @@ import { showToast } from '@/store/toast.store';
 import { radii, spacing } from '@/theme';
 import { triggerLightHaptic } from '@/utils/haptics';
 import { MAX_REVIEW_LENGTH, reviewSchema } from '@/utils/reviewSchema';
-import { getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+import { formatTypeAndLocality } from '@/utils/spaceLabels';
 
 import { RatingInput } from './RatingInput';
 
@@ -68,11 +68,7 @@ export function ReviewForm({ space }: { space: Schema<'SpaceSummary'> }): ReactE
     >
       <Card style={styles.space}>
         <Photo path={space.cardPhotoUrl} style={styles.photo} />
-        <TitleBlock
-          title={space.name}
-          subtitle={joinLabels([getSpaceTypeLabel(space.type), space.locality])}
-          variant="bodyStrong"
-        />
+        <TitleBlock title={space.name} subtitle={formatTypeAndLocality(space)} variant="bodyStrong" />
       </Card>
       <RatingInput
         value={ratingField.state.value}

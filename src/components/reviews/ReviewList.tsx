@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
-import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { PagingFooter } from '@/components/app/PagingFooter';
 import { BottomInset } from '@/components/ui/BottomInset';
 import { Notice } from '@/components/ui/Notice';
 import { invalidateSpace } from '@/hooks/spaceKeys';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useReviews } from '@/hooks/useReviews';
 import { useSpace } from '@/hooks/useSpace';
+import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 
 import { RatingSummary } from './RatingSummary';

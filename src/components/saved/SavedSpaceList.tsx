@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
-import { loadNextPage, PagingFooter } from '@/components/app/PagingFooter';
+import { PagingFooter } from '@/components/app/PagingFooter';
 import { SpaceRow, SpaceRowSkeleton } from '@/components/spaces/SpaceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenSpace } from '@/hooks/useOpenSpace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { invalidateSavedSpaces, useSavedSpaces } from '@/hooks/useSavedSpaces';
+import { loadNextPage } from '@/query/pagination';
 import { usePlan } from '@/store/search.store';
 import { spacing } from '@/theme';
 

@@ -10,7 +10,7 @@ import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+import { formatTypeAndLocality } from '@/utils/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';
@@ -39,7 +39,7 @@ export function CompactSpaceCard<Space extends Schema<'SpaceSummary'>>({
             <RatingLabel ratingAvg={space.ratingAvg} ratingCount={space.ratingCount} showsCount={false} />
           </View>
           <Typography variant="small" color="textSecondary" numberOfLines={1}>
-            {joinLabels([getSpaceTypeLabel(space.type), space.locality])}
+            {formatTypeAndLocality(space)}
           </Typography>
         </View>
         <SpacePrice space={space} plan={plan} />

@@ -12,7 +12,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { useFontScale } from '@/hooks/useFontScale';
 import { radii, sizes, spacing } from '@/theme';
-import { formatDistance, getAmenityLabel, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+import { formatDistance, getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaceLabels';
+import { joinLabels } from '@/utils/text';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';

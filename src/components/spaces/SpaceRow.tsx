@@ -9,7 +9,7 @@ import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { opacities, radii, spacing } from '@/theme';
-import { formatDistance, getSpaceTypeLabel, joinLabels } from '@/utils/spaceLabels';
+import { formatDistance, formatTypeAndLocality } from '@/utils/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';
@@ -34,7 +34,7 @@ export function SpaceRow({ space, plan, onPress, showsDistance = false }: SpaceR
           {space.name}
         </Typography>
         <Typography variant="small" color="textSecondary" numberOfLines={1}>
-          {joinLabels([getSpaceTypeLabel(space.type), space.locality])}
+          {formatTypeAndLocality(space)}
         </Typography>
         {showsDistance && (
           <Typography variant="small" color="textSecondary">

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import type { InlineButtonProps } from '@/components/ui/InlineButton';
 import { Notice } from '@/components/ui/Notice';
 import { useDismissReply } from '@/hooks/useEnquiry';
 import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
-import { showToast } from '@/store/toast.store';
+import { showErrorToast } from '@/store/toast.store';
 import { formatReplyDue } from '@/utils/enquiryText';
 
 const REPLY_TONES = {
@@ -27,7 +26,7 @@ export function ThreadBanner({ enquiry }: { enquiry: Schema<'Enquiry'> }): React
   const replyDue = formatReplyDue(enquiry);
 
   function dismissReply(): void {
-    dismissMutation.mutate(undefined, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
+    dismissMutation.mutate(undefined, { onError: showErrorToast });
   }
 
   function getReplyAction(): InlineButtonProps | undefined {

@@ -7,6 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import { radii, spacing, tones, type Tone } from '@/theme';
 import { formatTime } from '@/utils/date';
 import { getCounterpartName } from '@/utils/enquiryText';
+import { joinLabels } from '@/utils/text';
 
 const EVENT_TONES: Record<Schema<'EnquiryMessage'>['kind'], Tone> = {
   message: 'neutral',
@@ -32,7 +33,7 @@ export function ThreadEvent({ event, enquiry }: ThreadEventProps): ReactElement 
 
     const actor = event.senderRole === enquiry.viewerRole ? 'own' : 'counterpart';
     const description = t(`thread.events.${event.kind}.${actor}`, { name: getCounterpartName(enquiry) });
-    return `${description} · ${formatTime(event.createdAt)}`;
+    return joinLabels([description, formatTime(event.createdAt)]);
   }
 
   return (

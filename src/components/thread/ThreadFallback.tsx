@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from '@/api/errors';
+import { isUnknownIdError } from '@/api/errors';
 import { ErrorState } from '@/components/app/ErrorState';
 import { EnquiryCardSkeleton } from '@/components/enquiries/EnquiryCardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,8 +21,7 @@ export function ThreadFallback({ error, onRetry }: ThreadFallbackProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  // The server rejects a link with a malformed id as invalid input.
-  if (hasErrorCode(error, 'not_found', 'validation_failed')) {
+  if (isUnknownIdError(error)) {
     return (
       <EmptyState
         icon="chatbubbles"

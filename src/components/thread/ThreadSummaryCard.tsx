@@ -12,7 +12,8 @@ import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatRequest, preventLineBreaks } from '@/utils/enquiryText';
+import { formatDuration, formatRequest } from '@/utils/enquiryText';
+import { preventLineBreaks } from '@/utils/text';
 
 export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
+import { formatRating } from '@/utils/rating';
 
 import { Badge } from './Badge';
 import { Icon } from './Icon';
@@ -19,7 +20,7 @@ export function RatingLabel({ ratingAvg, ratingCount, showsCount = true }: Ratin
 
   if (ratingCount === 0) return <Badge label={t('common.unrated')} />;
 
-  const rating = ratingAvg.toFixed(1);
+  const rating = formatRating(ratingAvg);
   return (
     <View
       accessible

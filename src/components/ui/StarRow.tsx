@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import { RATINGS } from '@/utils/rating';
 
-const STAR_POSITIONS = [1, 2, 3, 4, 5];
+import { Icon, type IconName } from './Icon';
 
 interface StarRowProps {
   rating: number;
@@ -21,7 +21,7 @@ export function StarRow({ rating }: StarRowProps): ReactElement {
 
   return (
     <View accessible role="img" aria-label={t('common.rating', { rating })} style={styles.row}>
-      {STAR_POSITIONS.map((position) => (
+      {RATINGS.map((position) => (
         <Icon key={position} name={getStarIcon(rating, position)} size={14} color="accent" />
       ))}
     </View>

@@ -1,6 +1,5 @@
 export const compare = {
   title: 'Compare',
-  subtitle: '{{spaceCount}} spaces for {{teamSize}}',
   checkbox: 'Compare {{spaceName}}',
   add: 'Add to compare',
   remove: 'Remove from compare',

@@ -30,6 +30,7 @@ export const discovery = {
   peopleCount_other: '{{count, number}} people',
   spaceCount_one: '1 space',
   spaceCount_other: '{{count, number}} spaces',
+  spaceCountForTeam: '{{spaceCount}} for {{teamSize}}',
   distance: '{{distance}} km',
   distanceFromCentre: '{{distance}} km from centre',
   changeCity: 'Choose another city',
@@ -83,7 +84,6 @@ export const discovery = {
   },
   results: {
     searching: 'Searching…',
-    countForTeam: '{{spaceCount}} for {{teamSize}}',
     mapArea: 'Map area',
     loadError: 'Couldn’t load spaces',
     filterCount: 'Filters · {{filterCount}}',

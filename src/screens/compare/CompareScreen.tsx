@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, useCompareEntries } from '@/store/compare.store';
 import { useTeamSize } from '@/store/search.store';
+import { formatSpaceCountForTeam } from '@/utils/spaceLabels';
 
 export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): React
     <Screen>
       <ScreenHeader
         title={t('compare.title')}
-        subtitle={t('compare.subtitle', { spaceCount, teamSize })}
+        subtitle={formatSpaceCountForTeam(spaceCount, teamSize)}
         onBack={navigation.goBack}
         trailing={<SearchPlanToggle />}
       />

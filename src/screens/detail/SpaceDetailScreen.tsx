@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/errors';
+import { isUnknownIdError } from '@/api/errors';
 import { ErrorState } from '@/components/app/ErrorState';
 import { SpaceDetailSkeleton } from '@/components/detail/SpaceDetailSkeleton';
 import { SpaceDetailView } from '@/components/detail/SpaceDetailView';
@@ -17,8 +17,7 @@ export function SpaceDetailScreen({ route, navigation }: RootScreenProps<'SpaceD
   const summary = useCachedSpaceSummary(route.params.spaceId);
 
   const space = detailQuery.data ?? summary;
-  // A truncated link has a malformed id, which the server rejects as invalid.
-  const isNotFound = hasErrorCode(detailQuery.error, 'not_found', 'validation_failed');
+  const isNotFound = isUnknownIdError(detailQuery.error);
 
   if (space && !isNotFound) return <SpaceDetailView key={space.id} space={space} detailQuery={detailQuery} />;
   if (detailQuery.isPending) return <SpaceDetailSkeleton />;

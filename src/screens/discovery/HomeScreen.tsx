@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,16 +10,11 @@ import { TopRatedSection } from '@/components/home/TopRatedSection';
 import { PasskeyOffer } from '@/components/profile/PasskeyOffer';
 import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { refetchActiveQueries } from '@/query/queryClient';
 import { colors, spacing } from '@/theme';
 
 export function HomeScreen(): ReactElement {
-  const queryClient = useQueryClient();
-
-  function refetchSections(): Promise<void> {
-    return queryClient.refetchQueries({ type: 'active' });
-  }
-
-  const refreshProps = usePullToRefresh(refetchSections);
+  const refreshProps = usePullToRefresh(refetchActiveQueries);
 
   return (
     <Screen topColor="primary">
@@ -35,7 +29,7 @@ export function HomeScreen(): ReactElement {
         <PasskeyOffer style={styles.passkeyOffer} />
         <RecentViewsSection />
         <SavedSpacesSection />
-        <TopRatedSection onRetry={refetchSections} />
+        <TopRatedSection onRetry={refetchActiveQueries} />
         <PopularAreasSection />
       </ScrollView>
     </Screen>

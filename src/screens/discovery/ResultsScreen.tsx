@@ -12,8 +12,8 @@ import { useMapResults, useSearchResults } from '@/hooks/useSpaceSearch';
 import type { RootScreenProps } from '@/navigation/routes';
 import { calculateBounds, usePlatformServices, type MapBounds } from '@/platform';
 import { updateFilters, useSearchStore, useSelectedCity } from '@/store/search.store';
-import { CLEARED_FILTER_VALUES, MIN_TEAM_SIZE } from '@/utils/searchFilters';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { CLEARED_FILTER_VALUES } from '@/utils/searchFilters';
+import { formatSpaceCountForTeam } from '@/utils/spaceLabels';
 
 export function ResultsScreen({ navigation }: RootScreenProps<'Results'>): ReactElement {
   const { t } = useTranslation();
@@ -38,11 +38,7 @@ export function ResultsScreen({ navigation }: RootScreenProps<'Results'>): React
     if (resultsQuery.isPending) return t('discovery.results.searching');
     if (resultsQuery.isLoadingError) return undefined;
 
-    const spaceCount = formatSpaceCount(resultsQuery.data.totalCount);
-    const { teamSize } = filters;
-    return teamSize > MIN_TEAM_SIZE
-      ? t('discovery.results.countForTeam', { spaceCount, teamSize })
-      : spaceCount;
+    return formatSpaceCountForTeam(resultsQuery.data.totalCount, filters.teamSize);
   }
 
   // Selected localities would hide the spaces of the area that the user has just asked for.

@@ -16,7 +16,7 @@ import { useTeamSize } from '@/store/search.store';
 import { useCurrentUser } from '@/store/session.store';
 import { radii, sizes } from '@/theme';
 import { buildInitialValues } from '@/utils/enquiryPrefill';
-import { joinLabels } from '@/utils/spaceLabels';
+import { joinLabels } from '@/utils/text';
 
 function EnquiryFormContent({
   spaceId,

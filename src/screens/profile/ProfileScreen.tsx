@@ -13,14 +13,14 @@ import { SettingsScrollView } from '@/components/profile/SettingsScrollView';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
-import { refreshCurrentUser } from '@/hooks/useProfile';
+import { invalidateCurrentUser } from '@/hooks/useProfile';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useCurrentUser } from '@/store/session.store';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const refreshProps = usePullToRefresh(refreshCurrentUser);
+  const refreshProps = usePullToRefresh(invalidateCurrentUser);
 
   if (!user) {
     return (

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { refreshCurrentUser } from '@/hooks/useProfile';
+import { invalidateCurrentUser } from '@/hooks/useProfile';
 import { savedKeys } from '@/hooks/useSavedSpaces';
 import { navigationRef } from '@/navigation/navigationRef';
 import { queryClient } from '@/query/queryClient';
@@ -14,7 +14,7 @@ import { renderScreen, waitForRoute } from '../../support/renderApp';
 async function revokeSession() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   mockApi.expireSessions();
-  void refreshCurrentUser();
+  void invalidateCurrentUser();
   await waitForRoute('SignIn');
 }
 

@@ -121,7 +121,7 @@ it('drops a space that is no longer listed', async () => {
 
   await renderScreen('Compare');
 
-  expect(await screen.findByText('2 spaces for 1')).toBeOnTheScreen();
+  expect(await screen.findByText('2 spaces')).toBeOnTheScreen();
 });
 
 it('loads the comparison on retry after a failure', async () => {
