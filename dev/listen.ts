@@ -14,12 +14,12 @@ export async function listenOnFreePort(handleRequest?: RequestListener): Promise
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     if (!server.listening) return;
     server.close();
     server.closeAllConnections();
     await once(server, 'close');
   }
 
-  return { httpServer: server, url: `http://localhost:${port}`, port, close };
+  return { httpServer: server, url: `http://localhost:${port}`, port, close: closeServer };
 }

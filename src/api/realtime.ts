@@ -22,10 +22,10 @@ export function connectRealtime(token: string): RealtimeConnection {
     retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
   });
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(retryTimer);
     socket.disconnect();
   }
 
-  return { socket, disconnect };
+  return { socket, disconnect: disconnectSocket };
 }

@@ -61,7 +61,7 @@ export function useAskAssistant(): AskAssistant {
     onSettled: invalidateAssistantQueries,
   });
 
-  // A clip stays on the phone only while it is being sent or can be retried.
+  // A clip is retained only while it is being sent or can be retried.
   const unansweredRequest = mutation.isSuccess ? undefined : mutation.variables?.request;
   const retainedClip = unansweredRequest?.inputMode === 'voice' ? unansweredRequest.clip : undefined;
   useEffect(() => () => retainedClip?.discard(), [retainedClip]);

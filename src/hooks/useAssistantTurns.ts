@@ -34,7 +34,7 @@ export function useAssistantTurns(): UseInfiniteQueryResult<Schema<'AssistantTur
   });
 }
 
-/** Undefined until loaded. At zero it polls, so that an open screen unlocks after midnight. */
+/** Undefined until loaded. At zero it polls, so that a mounted screen receives the reset at midnight. */
 export function useRemainingTurnCount(): number | undefined {
   return useQuery({
     queryKey: assistantKeys.quota,

@@ -8,7 +8,7 @@ import { usePlatformServices, type PlatformServices } from '@/platform';
 import { endSession, useSessionToken } from '@/store/session.store';
 import { hideToast, showToast } from '@/store/toast.store';
 
-async function removeAccountFromPhone(services: PlatformServices): Promise<void> {
+async function endSessionAndResetTabs(services: PlatformServices): Promise<void> {
   await endSession(services);
   hideToast();
   // Remounting the tabs discards their local state, such as text typed into the assistant.
@@ -23,7 +23,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       if (token) await enqueueRevocation(services.secureStorage, token);
-      await removeAccountFromPhone(services);
+      await endSessionAndResetTabs(services);
       void flushRevocations(services.secureStorage);
     },
   });
@@ -35,7 +35,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       await deleteAccount();
-      await removeAccountFromPhone(services);
+      await endSessionAndResetTabs(services);
       showToast({ message: i18n.t('profile.deletion.done') });
     },
   });

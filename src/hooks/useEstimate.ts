@@ -8,12 +8,12 @@ export interface EstimateRequest extends QueryParams<'/spaces/{id}/estimate'> {
 }
 
 /** Carries its request, so that a previous estimate stays consistent while the next one loads. */
-export type LiveEstimate = Schema<'Estimate'> & EstimateRequest;
+export type EstimateResult = Schema<'Estimate'> & EstimateRequest;
 
 export function useEstimate(
   spaceId: string,
   { plan, ...params }: EstimateRequest,
-): UseQueryResult<LiveEstimate> {
+): UseQueryResult<EstimateResult> {
   return useQuery({
     queryKey: ['estimate', spaceId, plan, params],
     queryFn: async () => ({ ...(await getEstimate(spaceId, params)), ...params, plan }),

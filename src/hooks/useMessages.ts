@@ -36,7 +36,7 @@ export function cacheMessage(message: Schema<'EnquiryMessage'>): void {
 }
 
 /** Adds a message from the socket to its loaded thread, ahead of the refetch. */
-export function cacheLiveMessage(message: Schema<'EnquiryMessage'>): void {
+export function cacheRealtimeMessage(message: Schema<'EnquiryMessage'>): void {
   const enquiry = queryClient.getQueryData<Schema<'Enquiry'>>(enquiryKeys.detail(message.enquiryId));
   const cachedPages = queryClient.getQueryData<MessagePages>(enquiryKeys.messages(message.enquiryId));
   if (!enquiry || !cachedPages) return;

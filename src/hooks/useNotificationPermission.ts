@@ -3,7 +3,7 @@ import { usePlatformServices, type PermissionState } from '@/platform';
 import { usePermission } from './usePermission';
 
 interface NotificationPermission {
-  /** Undefined until the system has answered. */
+  /** Undefined until `getPermission` has resolved. */
   permission: PermissionState | undefined;
   /** Shows the system prompt, or opens the system settings once that prompt has been answered. */
   enableNotifications: () => Promise<void>;

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { PermissionControls, PermissionState } from '@/platform';
 
 interface Permission {
-  /** Undefined until the system has answered. */
+  /** Undefined until `getPermission` has resolved. */
   permission: PermissionState | undefined;
   requestPermission: () => Promise<PermissionState>;
 }

@@ -33,7 +33,7 @@ export function useSavedSpaces(): UseInfiniteQueryResult<Schema<'SavedSpace'>[]>
   });
 }
 
-/** Selects one boolean, so that saving a space re-renders no other space's heart. */
+/** Selects one boolean, so that saving a space re-renders no other space's SaveButton. */
 export function useIsSpaceSaved(spaceId: string): boolean {
   const isSignedIn = useIsSignedIn();
   const { data: isSaved = false } = useQuery({

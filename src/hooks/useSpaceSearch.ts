@@ -78,7 +78,7 @@ export function useResultCount(criteria: SearchCriteria | null): number | undefi
   return criteria ? data : undefined;
 }
 
-/** Relevance weights a rating by its count, so a single 5-star review does not lead the list. */
+/** Relevance weights a rating by its count, so a single 5-star review does not sort first. */
 export function useTopRatedSpaces(criteria: SearchCriteria): UseQueryResult<SearchResults> {
   return useQuery({
     queryKey: ['search', 'topRated', criteria],

@@ -20,7 +20,7 @@ export interface Recording {
   elapsedMs: number;
   /** The latest input levels, oldest first. */
   levels: number[];
-  /** True when the recording continues without a finger on the button. */
+  /** True when the recording continues after the button is released. */
   isLocked: boolean;
 }
 
@@ -51,7 +51,7 @@ export function useVoiceRecorder(onClip: (clip: AudioClip) => void): VoiceRecord
   // A promise, because the gesture can end before the recorder has started.
   const sessionRef = useRef<Promise<RecordingSession> | null>(null);
 
-  function takeSession(): Promise<RecordingSession> | null {
+  function detachSession(): Promise<RecordingSession> | null {
     const session = sessionRef.current;
     sessionRef.current = null;
     setRecording(null);
@@ -73,13 +73,13 @@ export function useVoiceRecorder(onClip: (clip: AudioClip) => void): VoiceRecord
   }
 
   function stopRecording(): void {
-    takeSession()
+    detachSession()
       ?.then((session) => session.stop())
       .then(submitClip, reportFailure);
   }
 
   function cancelRecording(): void {
-    takeSession()
+    detachSession()
       ?.then((session) => session.cancel())
       .then(triggerLightHaptic, reportFailure);
   }
@@ -104,7 +104,7 @@ export function useVoiceRecorder(onClip: (clip: AudioClip) => void): VoiceRecord
     const options = { maxDurationMs: MAX_RECORDING_MS, onProgress: showProgress, onAutoStop: stopRecording };
     sessionRef.current = audioRecorder.startRecording(options);
     sessionRef.current.catch(() => {
-      void takeSession();
+      void detachSession();
       reportFailure();
     });
   }

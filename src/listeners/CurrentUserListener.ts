@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { currentUserRefreshOptions } from '@/hooks/useProfile';
 import { useIsSignedIn } from '@/store/session.store';
 
-/** Picks up changes made on another phone or by an admin, such as a new role. */
+/** Refetches the user, whose profile or role can change on another device or in the back office. */
 export function CurrentUserListener(): null {
   useQuery({ ...currentUserRefreshOptions, enabled: useIsSignedIn(), refetchOnMount: 'always' });
   return null;

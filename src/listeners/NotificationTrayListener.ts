@@ -2,13 +2,12 @@ import { StackActions } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { getCurrentThreadEnquiryId } from '@/navigation/currentThread';
 import { navigationRef } from '@/navigation/navigationRef';
 import { usePlatformServices } from '@/platform';
 
-import { getOpenEnquiryId } from './openThread';
-
 function openThread(enquiryId: string): void {
-  if (getOpenEnquiryId() === enquiryId) return;
+  if (getCurrentThreadEnquiryId() === enquiryId) return;
   // `navigate` would reuse the screen of another open thread, along with its state.
   navigationRef.dispatch(StackActions.push('EnquiryThread', { enquiryId }));
 }
@@ -21,7 +20,7 @@ export function NotificationTrayListener(): null {
 
   useEffect(() => {
     function cancelVisibleThreadNotifications(): void {
-      const enquiryId = getOpenEnquiryId();
+      const enquiryId = getCurrentThreadEnquiryId();
       if (enquiryId !== null && focusManager.isFocused()) void notifications.cancelForEnquiry(enquiryId);
     }
 

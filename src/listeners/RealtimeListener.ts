@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { connectRealtime } from '@/api/realtime';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
-import { cacheLiveMessage } from '@/hooks/useMessages';
+import { cacheRealtimeMessage } from '@/hooks/useMessages';
 import { invalidateCurrentUser } from '@/hooks/useProfile';
 import { usePlatformServices } from '@/platform';
 import { useSessionToken } from '@/store/session.store';
@@ -27,7 +27,7 @@ export function RealtimeListener(): null {
     const { socket, disconnect } = connectRealtime(token);
     socket.on('connect', fetchMissedChanges);
     socket.on('enquiry:changed', ({ enquiryId, message }) => {
-      if (message) cacheLiveMessage(message);
+      if (message) cacheRealtimeMessage(message);
       void invalidateEnquiries(enquiryId);
     });
     socket.on('push:pending', () => collectPushes(notifications));

@@ -11,7 +11,7 @@ import { useSessionStore } from '@/store/session.store';
 import { showToast } from '@/store/toast.store';
 
 /** A new account's initial values must not override what its user chose as a guest. */
-function hasChosenDefaults({ defaultCityId, defaultPlan }: Schema<'User'>): boolean {
+function hasCustomDefaults({ defaultCityId, defaultPlan }: Schema<'User'>): boolean {
   return defaultCityId !== null || defaultPlan !== useSearchStore.getInitialState().plan;
 }
 
@@ -21,7 +21,7 @@ function canChangeSearch(routeName?: string, previousRouteName?: string): boolea
 }
 
 async function applySearchDefaults(user: Schema<'User'>): Promise<void> {
-  if (!hasChosenDefaults(user)) return;
+  if (!hasCustomDefaults(user)) return;
 
   const { defaultCityId, defaultPlan } = user;
   const { city, plan } = useSearchStore.getState();

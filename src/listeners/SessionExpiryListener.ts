@@ -38,7 +38,7 @@ async function replayAfterSignIn(services: PlatformServices, error: unknown): Pr
   return apiClient.request(request);
 }
 
-/** Keeps a mutation's `onSuccess` from caching the data of an account that has left the phone. */
+/** Keeps a mutation's `onSuccess` from caching the data of an account that has signed out. */
 function rejectAfterSignOut(response: AxiosResponse): AxiosResponse {
   const { userId, url } = response.config;
   if (userId === undefined || userId === getAccountId()) return response;

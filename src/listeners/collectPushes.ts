@@ -3,16 +3,15 @@ import { focusManager } from '@tanstack/react-query';
 import { ApiError } from '@/api/errors';
 import { acknowledgePush, listPushes } from '@/api/push.api';
 import type { Schema } from '@/api/types';
+import { getCurrentThreadEnquiryId } from '@/navigation/currentThread';
 import type { NotificationService } from '@/platform';
 import { useNotificationStore } from '@/store/notification.store';
 import { useSessionStore } from '@/store/session.store';
 
-import { getOpenEnquiryId } from './openThread';
-
 let latestCollection = Promise.resolve();
 
 async function displayPush(notifications: NotificationService, push: Schema<'Push'>): Promise<void> {
-  const isThreadVisible = focusManager.isFocused() && getOpenEnquiryId() === push.enquiryId;
+  const isThreadVisible = focusManager.isFocused() && getCurrentThreadEnquiryId() === push.enquiryId;
   if (isThreadVisible || push.id === useNotificationStore.getState().lastDisplayedPushId) return;
 
   await notifications.display(push);

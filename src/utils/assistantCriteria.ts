@@ -5,14 +5,14 @@ import { listFilterChips } from './filterChips';
 import type { SearchFilters } from './searchFilters';
 import { getPlanLabel, getSpaceTypeLabel } from './spaceLabels';
 
-export function convertToSearch(turn: Schema<'AssistantTurn'>): SearchSnapshot & SearchFilters {
+export function convertToSearchSnapshot(turn: Schema<'AssistantTurn'>): SearchSnapshot & SearchFilters {
   const { type, nearTransit, isBudgetScaledByTeamSize, ...search } = turn.parsedCriteria;
   return { ...search, types: turn.searchedTypes };
 }
 
 export function listCriteriaLabels(turn: Schema<'AssistantTurn'>): string[] {
   const { parsedCriteria, cityName } = turn;
-  const filterChips = listFilterChips({ ...convertToSearch(turn), types: [] });
+  const filterChips = listFilterChips({ ...convertToSearchSnapshot(turn), types: [] });
   return [
     ...parsedCriteria.type.map(getSpaceTypeLabel),
     ...filterChips.map(({ label }) => label),

@@ -21,7 +21,7 @@ function haveSameDistanceOrigin(spaces: Space[]): boolean {
   return new Set(origins).size === 1;
 }
 
-/** True when no space beats `space` in `row`, and `space` beats at least one. */
+/** True when `space` has the minimum rank in `row`, and the ranks of `spaces` are not all equal. */
 export function hasBestValue(space: Space, spaces: Space[], row: RankedRow): boolean {
   const rank = getRank(space, row);
   if (rank === null) return false;

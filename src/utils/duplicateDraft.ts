@@ -2,8 +2,8 @@ import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 
 import { formatCalendarDate } from './date';
+import { formatDuration } from './enquiryLabels';
 import type { EnquiryFormValues } from './enquirySchema';
-import { formatDuration } from './enquiryText';
 import { formatPhoneNumber } from './phone';
 
 function listDetailLines(details: EnquiryFormValues | Schema<'Enquiry'>): string[] {

@@ -6,7 +6,7 @@ const PIN_SIZE = { width: 84, height: 36 };
 /** The first element is the one that the cluster's pin shows. */
 export type PinCluster<Item> = [Item, ...Item[]];
 
-/** Groups the items whose pins would overlap when `bounds` fills `viewport`. Earlier items lead their cluster. */
+/** Groups the items whose pins would overlap when `bounds` fills `viewport`, in the order of `items`. */
 export function clusterPins<Item extends Coordinates>(
   items: Item[],
   bounds: MapBounds,

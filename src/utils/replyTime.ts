@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 
 const HOURS_PER_DAY = 24;
 
-/** Rounds up, so that the text never promises a faster reply than the median. */
+/** Rounds up, so that the displayed duration is never less than `medianReplyHours`. */
 export function formatReplyDuration(medianReplyHours: number | null): string {
   if (medianReplyHours === null) return i18n.t('space.replyTime.businessDay');
 

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@/api/errorMessage';
-import { ApiError, type ApiErrorCode } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 
 describe('getErrorMessage', () => {
   it('words a server error code for the user', () => {
@@ -24,7 +24,7 @@ describe('getErrorMessage', () => {
 
   it.each([
     ['a programming error', new TypeError('value is undefined')],
-    ['an unknown code', new ApiError({ code: 'future_code' as ApiErrorCode, message: 'unsupported' })],
+    ['an unknown code', new ApiError({ code: 'future_code' as ApiError['code'], message: 'unsupported' })],
   ])('gives a generic message for %s', (_description, error) => {
     expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
   });

@@ -4,11 +4,11 @@ import type { Schema } from '@/api/types';
 import { invalidateEnquiries } from '@/hooks/enquiryKeys';
 
 import { buildUser } from '../../dev/mock-api/records/auth';
-import { buildSpace } from '../../dev/mock-api/records/discovery';
 import { addEnquiry, addMessage } from '../../dev/mock-api/records/enquiries';
 import { fillField, pressButton } from './interactions';
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderApp';
+import { addSpace } from './spaces';
 
 export const REPLIED = { status: 'replied', needsReply: false, replyDueDate: null } as const;
 export const CLOSED = { ...REPLIED, status: 'closed' } as const;
@@ -18,14 +18,8 @@ export function createEnquiry(overrides: Partial<Schema<'Enquiry'>> = {}) {
   return addEnquiry(mockApi.records, overrides);
 }
 
-export function createEntry(enquiry: Schema<'Enquiry'>, overrides: Partial<Schema<'EnquiryMessage'>>) {
+export function createThreadEntry(enquiry: Schema<'Enquiry'>, overrides: Partial<Schema<'EnquiryMessage'>>) {
   return addMessage(mockApi.records, enquiry, { senderRole: 'operator', ...overrides });
-}
-
-export function createSpace(overrides: Partial<Schema<'SpaceDetail'>> = {}) {
-  const space = buildSpace(overrides);
-  mockApi.records.spaces.push(space);
-  return space;
 }
 
 /** Does what the realtime listener does on a socket event. */
@@ -40,7 +34,7 @@ export async function renderThread(enquiry: Schema<'Enquiry'>, user = buildUser(
 }
 
 export async function renderEnquiryForm(
-  space = createSpace(),
+  space = addSpace(),
   {
     user = buildUser(),
     ...params

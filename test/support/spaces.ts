@@ -13,6 +13,12 @@ export function createSpace(overrides: Partial<Schema<'SpaceDetail'>> = {}) {
   return space;
 }
 
+export function addSpace(overrides: Partial<Schema<'SpaceDetail'>> = {}) {
+  const space = buildSpace(overrides);
+  mockApi.records.spaces.push(space);
+  return space;
+}
+
 export async function renderSpaceDetail(
   overrides: Partial<Schema<'SpaceDetail'>> = {},
   user?: Schema<'User'>,

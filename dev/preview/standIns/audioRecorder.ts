@@ -61,13 +61,13 @@ async function startRecording(options: RecordingOptions): Promise<RecordingSessi
     stopTracks(stream);
   }
 
-  async function cancel(): Promise<void> {
+  async function releaseMicrophone(): Promise<void> {
     stopCapture();
     await audioContext.close();
   }
 
-  async function stop(): Promise<AudioClip> {
-    await cancel();
+  async function stopRecording(): Promise<AudioClip> {
+    await releaseMicrophone();
     const audio = await recordedAudio;
     return {
       durationMs: elapsedMs,
@@ -77,7 +77,7 @@ async function startRecording(options: RecordingOptions): Promise<RecordingSessi
     };
   }
 
-  return { stop, cancel };
+  return { stop: stopRecording, cancel: releaseMicrophone };
 }
 
 export const audioRecorder: AudioRecorderService = {

@@ -2,19 +2,19 @@ import type { PlatformServices } from '@/platform';
 
 import { audioRecorder } from './audioRecorder';
 import { DateInputPicker } from './DateInputPicker';
-import { DrawnMap } from './DrawnMap';
 import { location } from './location';
 import { network } from './network';
 import { createNotificationService } from './notifications';
 import { passkeys } from './passkeys';
 import { secureStorage } from './secureStorage';
+import { SvgMap } from './SvgMap';
 
 export function createPreviewServices(): PlatformServices {
   return {
     audioRecorder,
     DatePicker: DateInputPicker,
     location,
-    map: { isAvailable: true, MapView: DrawnMap },
+    map: { isAvailable: true, MapView: SvgMap },
     network,
     notifications: createNotificationService(),
     passkeys,

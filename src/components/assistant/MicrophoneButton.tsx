@@ -20,12 +20,12 @@ export function MicrophoneButton({ recorder, isDisabled }: MicrophoneButtonProps
   const startXRef = useRef(0);
   const { recording } = recorder;
 
-  function beginHold({ nativeEvent }: GestureResponderEvent): void {
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
     startXRef.current = nativeEvent.pageX;
     recorder.startRecording();
   }
 
-  function trackSlide({ nativeEvent }: GestureResponderEvent): void {
+  function handleTouchMove({ nativeEvent }: GestureResponderEvent): void {
     if (startXRef.current - nativeEvent.pageX > CANCEL_DISTANCE) recorder.cancelRecording();
   }
 
@@ -48,8 +48,8 @@ export function MicrophoneButton({ recorder, isDisabled }: MicrophoneButtonProps
       onAccessibilityTap={toggleRecording}
       onStartShouldSetResponder={() => !isDisabled}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={beginHold}
-      onResponderMove={trackSlide}
+      onResponderGrant={handleTouchStart}
+      onResponderMove={handleTouchMove}
       onResponderRelease={recorder.releaseRecording}
       onResponderTerminate={recorder.cancelRecording}
       style={[styles.button, recording && styles.recording, isDisabled && styles.disabled]}

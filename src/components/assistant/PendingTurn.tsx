@@ -20,7 +20,7 @@ export function PendingTurn({ request }: { request: AssistantRequest }): ReactEl
       <View style={styles.status}>
         <Icon name="sparkles" size={18} color="accent" />
         <Typography color="textSecondary" aria-live="polite">
-          {t('assistant.thinking')}
+          {t('assistant.pending')}
         </Typography>
       </View>
       <ShortlistSkeleton />

@@ -21,18 +21,18 @@ export function RecordingMeter({ recording, onCancel }: RecordingMeterProps): Re
   const { t } = useTranslation();
   const elapsedSeconds = Math.floor(recording.elapsedMs / 1000);
   const remainingSeconds = MAX_RECORDING_MS / 1000 - elapsedSeconds;
-  const isEnding = remainingSeconds <= COUNTDOWN_SECONDS;
+  const isNearTimeLimit = remainingSeconds <= COUNTDOWN_SECONDS;
 
   return (
     <View style={styles.meter}>
       <View style={styles.dot} />
       <Typography
         variant="smallStrong"
-        color={isEnding ? 'danger' : 'text'}
+        color={isNearTimeLimit ? 'danger' : 'text'}
         role="timer"
         style={styles.timer}
       >
-        {isEnding
+        {isNearTimeLimit
           ? t('assistant.voice.secondsLeft', { secondCount: remainingSeconds })
           : `0:${String(elapsedSeconds).padStart(2, '0')}`}
       </Typography>

@@ -11,7 +11,7 @@ import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, replaceCompareSet } from '@/store
 import { selectPlan, updateFilters } from '@/store/search.store';
 import { showToast } from '@/store/toast.store';
 import { spacing } from '@/theme';
-import { convertToSearch } from '@/utils/assistantCriteria';
+import { convertToSearchSnapshot } from '@/utils/assistantCriteria';
 
 import { ShortlistCard } from './ShortlistCard';
 
@@ -62,7 +62,7 @@ export function Shortlist({ turn }: { turn: Schema<'AssistantTurn'> }): ReactEle
           variant="outline"
           size="small"
           label={t('assistant.seeInResults')}
-          onPress={() => openResults(convertToSearch(turn))}
+          onPress={() => openResults(convertToSearchSnapshot(turn))}
           style={styles.action}
         />
       </View>

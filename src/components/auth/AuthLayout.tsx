@@ -9,7 +9,7 @@ import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 
 /** Fits a field, its error and the submit button beneath it. */
-const CARET_CLEARANCE = 132;
+const CARET_BOTTOM_OFFSET = 132;
 
 interface AuthLayoutProps {
   title: string;
@@ -31,7 +31,7 @@ export function AuthLayout({
   return (
     <Screen>
       <ScreenHeader onBack={onBack} onClose={onClose} />
-      <FormScrollView caretClearance={CARET_CLEARANCE}>
+      <FormScrollView caretBottomOffset={CARET_BOTTOM_OFFSET}>
         {hasLogo && <Logo hasTile />}
         <Typography variant="display" role="heading" numberOfLines={4} style={styles.title}>
           {title}

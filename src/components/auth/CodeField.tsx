@@ -41,7 +41,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
           value={code}
           autoFocus
           caretHidden
-          keyboardType="number-pad"
+          inputMode="numeric"
           autoComplete="one-time-code"
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}

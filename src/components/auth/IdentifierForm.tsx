@@ -12,8 +12,8 @@ import { sizes, spacing } from '@/theme';
 import type { IdentityKind } from '@/utils/identifier';
 
 const INPUT_PROPS_BY_KIND = {
-  phone: { keyboardType: 'phone-pad', autoComplete: 'tel' },
-  email: { keyboardType: 'email-address', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
 } satisfies Record<IdentityKind, TextInputProps>;
 
 interface IdentifierFormProps {
@@ -40,7 +40,7 @@ export function IdentifierForm({ step, autoFocus }: IdentifierFormProps): ReactE
           value={step.text}
           error={step.isInvalid ? t(`auth.${kind}.invalid`) : undefined}
           autoFocus={autoFocus}
-          returnKeyType="send"
+          enterKeyHint="send"
           onChangeText={step.changeText}
           onSubmitEditing={step.sendCode}
           style={styles.field}

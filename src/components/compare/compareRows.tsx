@@ -22,7 +22,7 @@ function renderText(text: string): ReactElement {
 }
 
 function describeCapacity({ type, capacityMax }: Space): string {
-  return type === 'virtual_office' ? i18n.t('space.facts.anyTeam') : formatPeopleCount(capacityMax);
+  return type === 'virtual_office' ? i18n.t('space.attributes.anyTeam') : formatPeopleCount(capacityMax);
 }
 
 function buildRankedRow(

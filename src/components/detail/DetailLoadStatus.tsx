@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { radii } from '@/theme';
 
-/** Accounts for the missing sections while the detail shows only a card's summary. */
+/** The loading or error state of `query`, shown while the detail has only a card's summary. */
 export function DetailLoadStatus({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
 

@@ -32,16 +32,16 @@ export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactEleme
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const [visibleIndex, setVisibleIndex] = useState(0);
-  const pressStartX = useRef(0);
+  const pressStartXRef = useRef(0);
   const size = { width, height: width / CAROUSEL_ASPECT_RATIO };
 
   function recordPressStart({ nativeEvent }: GestureResponderEvent): void {
-    pressStartX.current = nativeEvent.pageX;
+    pressStartXRef.current = nativeEvent.pageX;
   }
 
   function openGallery({ nativeEvent }: GestureResponderEvent, initialIndex: number): void {
     // The photo moves with the pointer, so a swipe can also end as a press.
-    const isSwipe = Math.abs(nativeEvent.pageX - pressStartX.current) > SWIPE_THRESHOLD;
+    const isSwipe = Math.abs(nativeEvent.pageX - pressStartXRef.current) > SWIPE_THRESHOLD;
     if (!isSwipe) navigation.navigate('Gallery', { spaceName: space.name, photos, initialIndex });
   }
 

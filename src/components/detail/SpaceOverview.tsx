@@ -12,7 +12,7 @@ import { describeReplyTime, formatReplyDuration } from '@/utils/replyTime';
 import { formatDistance, formatTypeAndLocality } from '@/utils/spaceLabels';
 import { joinLabels } from '@/utils/text';
 
-import { FactTile } from './FactTile';
+import { AttributeTile } from './AttributeTile';
 
 interface SpaceOverviewProps {
   space: Schema<'SpaceSummary'>;
@@ -24,18 +24,18 @@ function CapacityTile({ space }: { space: Schema<'SpaceSummary'> }): ReactElemen
 
   if (space.type === 'virtual_office') {
     return (
-      <FactTile
+      <AttributeTile
         icon="people-outline"
-        value={t('space.facts.anyTeam')}
-        caption={t('space.facts.addressOnly')}
+        value={t('space.attributes.anyTeam')}
+        caption={t('space.attributes.addressOnly')}
       />
     );
   }
   return (
-    <FactTile
+    <AttributeTile
       icon="people-outline"
-      value={t('space.facts.capacity', { capacity: space.capacityMax })}
-      caption={t('space.facts.capacityUnit', { count: space.capacityMax })}
+      value={t('space.attributes.capacity', { capacity: space.capacityMax })}
+      caption={t('space.attributes.capacityUnit', { count: space.capacityMax })}
     />
   );
 }
@@ -46,7 +46,11 @@ function HoursTile({ hours }: { hours: string }): ReactElement {
   const [times = hours, ...days] = hours.split(/,\s*/);
 
   return (
-    <FactTile icon="time-outline" value={times} caption={days.join(', ') || t('space.facts.openingHours')} />
+    <AttributeTile
+      icon="time-outline"
+      value={times}
+      caption={days.join(', ') || t('space.attributes.openingHours')}
+    />
   );
 }
 
@@ -67,12 +71,12 @@ export function SpaceOverview({ space, detail }: SpaceOverviewProps): ReactEleme
       </View>
       <View style={styles.tiles}>
         <CapacityTile space={space} />
-        <HoursTile hours={detail?.hours ?? t('space.facts.notLoaded')} />
+        <HoursTile hours={detail?.hours ?? t('space.attributes.notLoaded')} />
         {!hasDefaultReplyTime && (
-          <FactTile
+          <AttributeTile
             icon="flash-outline"
-            value={detail ? formatReplyDuration(detail.medianReplyHours) : t('space.facts.notLoaded')}
-            caption={t('space.facts.typicalReply')}
+            value={detail ? formatReplyDuration(detail.medianReplyHours) : t('space.attributes.notLoaded')}
+            caption={t('space.attributes.typicalReply')}
           />
         )}
       </View>

@@ -13,7 +13,7 @@ import { cacheEnquiry } from '@/hooks/useEnquiry';
 import { usePendingMessages } from '@/store/pendingMessage.store';
 import { radii, spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';
-import { formatEnquiryFacts, formatEnquiryPreview, getCounterpartName } from '@/utils/enquiryText';
+import { formatEnquiryPreview, formatEnquirySubtitle, getCounterpartName } from '@/utils/enquiryLabels';
 
 import { EnquiryStatusBadge } from './EnquiryStatusBadge';
 
@@ -47,7 +47,7 @@ export function EnquiryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactE
             <EnquiryStatusBadge enquiry={enquiry} />
           </View>
           <Typography variant="small" color="textSecondary" numberOfLines={2}>
-            {formatEnquiryFacts(enquiry)}
+            {formatEnquirySubtitle(enquiry)}
           </Typography>
         </View>
       </View>

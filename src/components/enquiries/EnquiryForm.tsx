@@ -50,10 +50,11 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
   const { plan, planOptionId, teamSize, duration } = values;
   const estimateQuery = useEstimate(space.id, { plan, planOptionId, teamSize, duration });
   const estimate = estimateQuery.data;
-  const smallOffice = estimate?.totalInr === null ? findPlanOption(space, estimate.planOptionId) : undefined;
+  const undersizedOffice =
+    estimate?.totalInr === null ? findPlanOption(space, estimate.planOptionId) : undefined;
 
   /** On a small phone the invalid field can be out of view. */
-  function revealInvalidField(): void {
+  function reportInvalidField(): void {
     if (!form.getFieldMeta('contactName')?.isValid) nameInputRef.current?.focus();
     else if (!form.getFieldMeta('contactPhone')?.isValid) phoneInputRef.current?.focus();
     else showToast({ message: t('enquiry.form.invalid') });
@@ -64,7 +65,7 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
     // handleSubmit stops at any error left by the server, so validation has to clear those first.
     await form.validate('change');
     await form.handleSubmit();
-    if (!form.state.isFormValid) revealInvalidField();
+    if (!form.state.isFormValid) reportInvalidField();
   }
 
   const footer = (
@@ -93,8 +94,11 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
         <PlanOptionFields form={form} space={space} />
         <OpenEnquiryNotice space={space} planOptionId={planOptionId} />
         <QuantityFields form={form} />
-        {smallOffice && (
-          <Notice tone="warning" message={t('enquiry.form.smallOffice', { seats: smallOffice.seats })} />
+        {undersizedOffice && (
+          <Notice
+            tone="warning"
+            message={t('enquiry.form.undersizedOffice', { seats: undersizedOffice.seats })}
+          />
         )}
         <StartDateField form={form} />
         <EnquiryTextField

@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useEnquiryCounts } from '@/hooks/useEnquiries';
 import { spacing } from '@/theme';
-import { appendCount } from '@/utils/enquiryText';
+import { appendCount } from '@/utils/enquiryLabels';
 
 const ROLES: Schema<'Role'>[] = ['operator', 'seeker'];
 

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { colors, radii, spacing } from '@/theme';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatReplyDue } from '@/utils/enquiryText';
+import { formatDuration, formatReplyDue } from '@/utils/enquiryLabels';
 import { formatPeopleCount } from '@/utils/spaceLabels';
 import { preventLineBreaks } from '@/utils/text';
 

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
-import type { LiveEstimate } from '@/hooks/useEstimate';
+import type { EstimateResult } from '@/hooks/useEstimate';
 import { spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
-import { formatDuration } from '@/utils/enquiryText';
+import { formatDuration } from '@/utils/enquiryLabels';
 
 export function EstimateSummary({
   estimateQuery,
 }: {
-  estimateQuery: UseQueryResult<LiveEstimate>;
+  estimateQuery: UseQueryResult<EstimateResult>;
 }): ReactElement {
   const { t } = useTranslation();
   const { data: estimate, isPending, isPlaceholderData } = estimateQuery;

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useEnquiryCounts, type EnquiryFilter, type StatusFilter } from '@/hooks/useEnquiries';
-import { appendCount } from '@/utils/enquiryText';
+import { appendCount } from '@/utils/enquiryLabels';
 
 const STATUS_FILTERS: Record<Schema<'Role'>, StatusFilter[]> = {
   seeker: ['all', 'sent', 'replied', 'closed', 'expired'],

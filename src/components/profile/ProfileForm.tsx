@@ -18,7 +18,7 @@ import { triggerLightHaptic } from '@/utils/haptics';
 import { buildProfileFormValues, createProfileSchema, type ProfileFormValues } from '@/utils/profileSchema';
 
 const NEXT_FIELD_PROPS: TextInputProps = {
-  returnKeyType: 'next',
+  enterKeyHint: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
@@ -29,7 +29,7 @@ const FIELDS: { name: keyof ProfileFormValues; inputProps: Omit<TextInputProps, 
     name: 'company',
     inputProps: { ...NEXT_FIELD_PROPS, autoComplete: 'organization', autoCapitalize: 'words' },
   },
-  { name: 'phone', inputProps: { autoComplete: 'tel', keyboardType: 'phone-pad', returnKeyType: 'done' } },
+  { name: 'phone', inputProps: { autoComplete: 'tel', inputMode: 'tel', enterKeyHint: 'done' } },
 ];
 
 export function ProfileForm({ user }: { user: Schema<'User'> }): ReactElement {

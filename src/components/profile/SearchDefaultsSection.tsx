@@ -22,7 +22,7 @@ export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): React
 
   const cityName = cities?.find(({ id }) => id === user.defaultCityId)?.name;
   const pendingPlan = updateMutation.isPending ? updateMutation.variables.defaultPlan : undefined;
-  const shownPlan = pendingPlan ?? user.defaultPlan;
+  const displayedPlan = pendingPlan ?? user.defaultPlan;
 
   function saveDefaultPlan(defaultPlan: Schema<'Plan'>): void {
     updateMutation.mutate(
@@ -46,7 +46,7 @@ export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): React
         <ListRow
           icon="calendar-outline"
           label={t('profile.defaults.plan')}
-          value={getPlanLabel(shownPlan)}
+          value={getPlanLabel(displayedPlan)}
           onPress={() => setIsPlanSheetVisible(true)}
         />
       </ListSection>
@@ -58,7 +58,7 @@ export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): React
           label: getPlanLabel(plan),
           description: t(`profile.defaults.${plan}`),
         }))}
-        value={shownPlan}
+        value={displayedPlan}
         onSelect={saveDefaultPlan}
         onClose={() => setIsPlanSheetVisible(false)}
       />

@@ -20,7 +20,7 @@ import { NoResultsState } from './NoResultsState';
 
 const SKELETON_COUNT = 3;
 /** Lets the last card scroll clear of the floating Map button and the home bar. */
-const BOTTOM_CLEARANCE = 104;
+const BOTTOM_PADDING = 104;
 
 interface ResultsListProps {
   resultsQuery: UseInfiniteQueryResult<SearchResults>;
@@ -78,7 +78,7 @@ export function ResultsList({ resultsQuery, onClearBounds }: ResultsListProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: BOTTOM_CLEARANCE },
+  content: { paddingHorizontal: spacing.screen, paddingBottom: BOTTOM_PADDING },
   cell: { paddingTop: spacing.lg },
   skeletons: {
     flex: 1,

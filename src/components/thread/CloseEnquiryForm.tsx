@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { useCloseEnquiry } from '@/hooks/useEnquiry';
-import { getCounterpartName } from '@/utils/enquiryText';
+import { getCounterpartName } from '@/utils/enquiryLabels';
 
 const MAX_REASON_LENGTH = 500;
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
 import { useDraft } from '@/store/draft.store';
-import { getCounterpartName } from '@/utils/enquiryText';
+import { getCounterpartName } from '@/utils/enquiryLabels';
 
 function getReadOnlyReason(
   enquiry: Schema<'Enquiry'>,

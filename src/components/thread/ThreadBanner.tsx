@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useDismissReply } from '@/hooks/useEnquiry';
 import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
 import { showErrorToast } from '@/store/toast.store';
-import { formatReplyDue } from '@/utils/enquiryText';
+import { formatReplyDue } from '@/utils/enquiryLabels';
 
 const REPLY_TONES = {
   seeker: { due: 'brand', overdue: 'warning' },

@@ -12,7 +12,7 @@ import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatRequest } from '@/utils/enquiryText';
+import { formatDuration, formatRequest } from '@/utils/enquiryLabels';
 import { preventLineBreaks } from '@/utils/text';
 
 export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
@@ -36,7 +36,7 @@ export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): 
         </Typography>
         {estimatedTotalInr === null ? (
           <Typography variant="small" color="textSecondary">
-            {t('thread.summary.smallOffice', { seats: enquiry.planOption.seats })}
+            {t('thread.summary.undersizedOffice', { seats: enquiry.planOption.seats })}
           </Typography>
         ) : (
           <Typography variant="small" color="textSecondary">

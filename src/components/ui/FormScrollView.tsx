@@ -8,7 +8,7 @@ import { BottomBar, type BottomBarProps } from './BottomBar';
 import { BottomInset } from './BottomInset';
 
 /** Fits a field's frame and its error. */
-const DEFAULT_CARET_CLEARANCE = 56;
+const DEFAULT_CARET_BOTTOM_OFFSET = 56;
 
 interface FormScrollViewProps {
   children: ReactNode;
@@ -16,21 +16,21 @@ interface FormScrollViewProps {
   footer?: ReactNode;
   footerVariant?: BottomBarProps['variant'];
   /** Distance kept visible beneath the caret while the keyboard is open. */
-  caretClearance?: number;
+  caretBottomOffset?: number;
 }
 
 export function FormScrollView({
   children,
   footer,
   footerVariant,
-  caretClearance = DEFAULT_CARET_CLEARANCE,
+  caretBottomOffset = DEFAULT_CARET_BOTTOM_OFFSET,
 }: FormScrollViewProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + caretClearance}
+        bottomOffset={footerHeight + caretBottomOffset}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

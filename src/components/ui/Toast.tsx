@@ -10,13 +10,13 @@ import { colors, durationsMs, radii, shadows, spacing } from '@/theme';
 import { InlineButton } from './InlineButton';
 import { Typography } from './Typography';
 
-const TAB_BAR_CLEARANCE = 56;
+const TAB_BAR_OFFSET = 56;
 
 /** Only `action` receives touches, so the controls beneath the toast stay usable. */
 export function Toast({ message, action }: ToastContent): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomBarHeight = useToastStore((state) => state.bottomBarHeight);
-  const bottom = insets.bottom + Math.max(TAB_BAR_CLEARANCE, bottomBarHeight) + spacing.lg;
+  const bottom = insets.bottom + Math.max(TAB_BAR_OFFSET, bottomBarHeight) + spacing.lg;
 
   function runAction(): void {
     hideToast();

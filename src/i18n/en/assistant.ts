@@ -24,7 +24,7 @@ export const assistant = {
       address: 'A virtual office for GST registration, billed monthly',
     },
   },
-  thinking: 'Finding spaces for you…',
+  pending: 'Finding spaces for you…',
   criteria: 'Understood as: {{criteria}}',
   verdicts: { best: 'Best match', good: 'Good fit', stretch: 'Stretch' },
   compareAll: 'Compare all',

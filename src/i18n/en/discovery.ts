@@ -80,7 +80,7 @@ export const discovery = {
     seeAllSaved: 'See all saved spaces',
     topRated: 'Top rated in {{city}}',
     seeAllTopRated: 'See all top rated spaces',
-    popularAreas: 'Popular areas',
+    popularLocalities: 'Popular areas',
   },
   results: {
     searching: 'Searching…',

@@ -29,7 +29,8 @@ export const enquiry = {
     messagePlaceholder: 'Seating, parking, a visit…',
     contactName: 'Name',
     contactPhone: 'Mobile number',
-    smallOffice: 'This office seats {{seats}}, fewer than your team. You can still ask what else they have.',
+    undersizedOffice:
+      'This office seats {{seats}}, fewer than your team. You can still ask what else they have.',
     openEnquiry: 'You have an open enquiry for this option.',
     viewOpenEnquiry: 'View it',
     invalid: 'Check the details marked in red',

@@ -13,7 +13,7 @@ export const space = {
   photo: 'Photo {{position}} of {{photoCount}}',
   photoCounter: '{{position}} / {{photoCount}}',
   showPhoto: 'Show photo {{position}}',
-  facts: {
+  attributes: {
     capacity: 'Up to {{capacity, number}}',
     capacityUnit_one: 'person',
     capacityUnit_other: 'people',

@@ -17,7 +17,7 @@ export const thread = {
   summary: {
     period: 'From {{date}} · {{duration}}',
     estimate: 'estimated, with\u00A0GST',
-    smallOffice: 'Seats {{seats}}, so there is no estimate',
+    undersizedOffice: 'Seats {{seats}}, so there is no estimate',
   },
   today: 'Today',
   yesterday: 'Yesterday',

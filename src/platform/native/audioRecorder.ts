@@ -72,7 +72,7 @@ async function startRecording({
     statusSubscription.remove();
   }
 
-  async function stop(): Promise<AudioClip> {
+  async function stopRecording(): Promise<AudioClip> {
     stopObserving();
     try {
       await recorder.stop();
@@ -83,12 +83,12 @@ async function startRecording({
     }
   }
 
-  async function cancel(): Promise<void> {
-    const clip = await stop();
+  async function cancelRecording(): Promise<void> {
+    const clip = await stopRecording();
     clip.discard();
   }
 
-  return { stop, cancel };
+  return { stop: stopRecording, cancel: cancelRecording };
 }
 
 export const audioRecorder: AudioRecorderService = { ...createMicrophonePermission(), startRecording };

@@ -12,9 +12,9 @@ async function getIsOnline(): Promise<boolean> {
   return isOnlineState(await getNetworkStateAsync());
 }
 
-function subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
+function subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe {
   const subscription = addNetworkStateListener((state) => listener(isOnlineState(state)));
   return () => subscription.remove();
 }
 
-export const network: NetworkService = { getIsOnline, subscribe };
+export const network: NetworkService = { getIsOnline, subscribe: subscribeToNetwork };

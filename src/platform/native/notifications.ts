@@ -49,7 +49,7 @@ function encodeText(text: string): string {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
 }
 
-async function display({ id, enquiryId, title, body }: EnquiryNotification): Promise<void> {
+async function displayNotification({ id, enquiryId, title, body }: EnquiryNotification): Promise<void> {
   const channelId = await notifee.createChannel({
     id: 'enquiries',
     name: i18n.t('platform.enquiryChannelName'),
@@ -119,7 +119,7 @@ export function createNotificationService(): NotificationService {
     getPermission,
     requestPermission,
     openSettings,
-    display,
+    display: displayNotification,
     cancelForEnquiry,
     cancelAll,
     subscribeToTaps,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { HomeHeader } from '@/components/home/HomeHeader';
-import { PopularAreasSection } from '@/components/home/PopularAreasSection';
+import { PopularLocalitiesSection } from '@/components/home/PopularLocalitiesSection';
 import { RecentViewsSection } from '@/components/home/RecentViewsSection';
 import { SavedSpacesSection } from '@/components/home/SavedSpacesSection';
 import { SpaceTypeChips } from '@/components/home/SpaceTypeChips';
@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
         <RecentViewsSection />
         <SavedSpacesSection />
         <TopRatedSection onRetry={refetchActiveQueries} />
-        <PopularAreasSection />
+        <PopularLocalitiesSection />
       </ScrollView>
     </Screen>
   );

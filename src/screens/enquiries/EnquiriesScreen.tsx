@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignedOutState } from '@/components/app/SignedOutState';
-import { EnquiryBrowser } from '@/components/enquiries/EnquiryBrowser';
 import { EnquiryRoleSwitch } from '@/components/enquiries/EnquiryRoleSwitch';
+import { FilteredEnquiryList } from '@/components/enquiries/FilteredEnquiryList';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
 import { useInitialNotificationRequest } from '@/hooks/useInitialNotificationRequest';
@@ -18,9 +18,9 @@ function OperatorEnquiries({ navigation, route }: EnquiriesScreenProps): ReactEl
   const selectedRole = route.params?.role ?? 'operator';
 
   return (
-    <EnquiryBrowser role={selectedRole}>
+    <FilteredEnquiryList role={selectedRole}>
       <EnquiryRoleSwitch value={selectedRole} onChange={(role) => navigation.setParams({ role })} />
-    </EnquiryBrowser>
+    </FilteredEnquiryList>
   );
 }
 
@@ -41,7 +41,7 @@ export function EnquiriesScreen(screenProps: EnquiriesScreenProps): ReactElement
       {user.role === 'operator' ? (
         <OperatorEnquiries key={user.id} {...screenProps} />
       ) : (
-        <EnquiryBrowser role="seeker" />
+        <FilteredEnquiryList role="seeker" />
       )}
     </Screen>
   );

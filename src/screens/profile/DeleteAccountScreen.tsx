@@ -13,12 +13,12 @@ import { ListSection } from '@/components/ui/ListSection';
 import { useDeleteAccount } from '@/hooks/useEndSession';
 import { useCurrentUser } from '@/store/session.store';
 
-interface EffectRowProps {
+interface DeletionOutcomeRowProps {
   subject: 'profile' | 'activity' | 'enquiries' | 'reviews' | 'spaces';
   icon: IconName;
 }
 
-function EffectRow({ subject, icon }: EffectRowProps): ReactElement {
+function DeletionOutcomeRow({ subject, icon }: DeletionOutcomeRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -44,13 +44,13 @@ export function DeleteAccountScreen(): ReactElement {
     <AccountLayout title={t('profile.deletion.title')}>
       <SettingsScrollView>
         <ListSection title={t('profile.deletion.removedTitle')}>
-          <EffectRow subject="profile" icon="person-outline" />
-          <EffectRow subject="activity" icon="heart-outline" />
+          <DeletionOutcomeRow subject="profile" icon="person-outline" />
+          <DeletionOutcomeRow subject="activity" icon="heart-outline" />
         </ListSection>
         <ListSection title={t('profile.deletion.keptTitle')}>
-          {isOperator && <EffectRow subject="spaces" icon="business-outline" />}
-          <EffectRow subject="enquiries" icon="chatbubbles-outline" />
-          <EffectRow subject="reviews" icon="star-outline" />
+          {isOperator && <DeletionOutcomeRow subject="spaces" icon="business-outline" />}
+          <DeletionOutcomeRow subject="enquiries" icon="chatbubbles-outline" />
+          <DeletionOutcomeRow subject="reviews" icon="star-outline" />
         </ListSection>
       </SettingsScrollView>
       <BottomBar>

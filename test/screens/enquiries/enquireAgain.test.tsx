@@ -4,12 +4,13 @@ import { setDraft } from '@/store/draft.store';
 import { addPendingMessage } from '@/store/pendingMessage.store';
 
 import { buildActions } from '../../../dev/mock-api/records/enquiries';
-import { createEnquiry, createSpace, EXPIRED, renderThread } from '../../support/enquiries';
+import { createEnquiry, EXPIRED, renderThread } from '../../support/enquiries';
 import { pressButton } from '../../support/interactions';
+import { addSpace } from '../../support/spaces';
 
 async function renderExpiredThreadWithUnsentText() {
   const allowedActions = buildActions({ canEnquireAgain: true });
-  const enquiry = createEnquiry({ ...EXPIRED, space: createSpace(), message: 'Parking?', allowedActions });
+  const enquiry = createEnquiry({ ...EXPIRED, space: addSpace(), message: 'Parking?', allowedActions });
   addPendingMessage({ idempotencyKey: 'key', enquiryId: enquiry.id, body: 'Any news?', status: 'failed' });
   setDraft(enquiry.id, 'We are seven now.');
   await renderThread(enquiry);

@@ -4,10 +4,11 @@ import { selectPlan, updateFilters } from '@/store/search.store';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import { buildPlanOption } from '../../../dev/mock-api/records/discovery';
-import { createEnquiry, createSpace, EXPIRED, renderEnquiryForm } from '../../support/enquiries';
+import { createEnquiry, EXPIRED, renderEnquiryForm } from '../../support/enquiries';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { getCurrentRoute, renderScreen } from '../../support/renderApp';
+import { addSpace } from '../../support/spaces';
 
 const CABIN = buildPlanOption({ label: 'Corner cabin', seats: 4, isPerSeat: false, priceInr: 40_000 });
 
@@ -38,7 +39,7 @@ describe('enquiry form prefill', () => {
   });
 
   it('selects the option named in the route', async () => {
-    await renderEnquiryForm(createSpace({ planOptions: [buildPlanOption(), CABIN] }), {
+    await renderEnquiryForm(addSpace({ planOptions: [buildPlanOption(), CABIN] }), {
       planOptionId: CABIN.id,
     });
 
@@ -46,7 +47,7 @@ describe('enquiry form prefill', () => {
   });
 
   it('takes the message from an expired enquiry', async () => {
-    const space = createSpace();
+    const space = addSpace();
     const enquiry = createEnquiry({ ...EXPIRED, space, message: 'Is there parking?' });
 
     await renderEnquiryForm(space, { previousEnquiryId: enquiry.id });
@@ -65,7 +66,7 @@ describe('enquiry form options', () => {
   });
 
   it('hides the plan toggle for a space with one plan', async () => {
-    await renderEnquiryForm(createSpace({ planOptions: [CABIN] }));
+    await renderEnquiryForm(addSpace({ planOptions: [CABIN] }));
 
     expect(screen.queryByRole('radio', { name: 'Day' })).toBeNull();
   });
@@ -77,7 +78,7 @@ describe('enquiry form options', () => {
       canReview: false,
       openEnquiries: [{ id: enquiry.id, planOptionId: CABIN.id }],
     };
-    const space = createSpace({ planOptions: [CABIN], viewer });
+    const space = addSpace({ planOptions: [CABIN], viewer });
     mockApi.stubResponse('GET /spaces/:id', space);
     await renderEnquiryForm(space);
 
@@ -87,14 +88,14 @@ describe('enquiry form options', () => {
   });
 
   it('explains that a paused space takes no enquiry', async () => {
-    await renderEnquiryForm(createSpace({ status: 'paused' }));
+    await renderEnquiryForm(addSpace({ status: 'paused' }));
 
     expect(screen.getByText('This space is not currently available.')).toBeVisible();
   });
 
   it('offers a retry when the space fails to load', async () => {
     const restoreRoute = mockApi.stubError('GET /spaces/:id', 500, 'internal_error');
-    await renderScreen('EnquiryForm', { params: { spaceId: createSpace().id }, user: buildUser() });
+    await renderScreen('EnquiryForm', { params: { spaceId: addSpace().id }, user: buildUser() });
     await screen.findByText('Couldn’t load this space');
     restoreRoute();
 
@@ -129,7 +130,7 @@ describe('enquiry estimate', () => {
   it('notes an office smaller than the team', async () => {
     mockApi.records.estimate = { subtotalInr: null, gstInr: null, totalInr: null };
 
-    await renderEnquiryForm(createSpace({ planOptions: [CABIN] }));
+    await renderEnquiryForm(addSpace({ planOptions: [CABIN] }));
 
     expect(await screen.findByText(/This office seats 4, fewer than your team/)).toBeVisible();
   });

@@ -3,10 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/query/queryClient';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
-import { createEnquiry, createSpace, listIdempotencyKeys, renderEnquiryForm } from '../../support/enquiries';
+import { createEnquiry, listIdempotencyKeys, renderEnquiryForm } from '../../support/enquiries';
 import { fillField, pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { completeSignIn, getCurrentRoute, waitForRoute } from '../../support/renderApp';
+import { addSpace } from '../../support/spaces';
 
 async function failSubmit() {
   const restoreRoute = mockApi.dropConnection('POST /enquiries');
@@ -42,7 +43,7 @@ describe('enquiry submit', () => {
   });
 
   it('leads from the confirmation to My enquiries, for an operator too', async () => {
-    await renderEnquiryForm(createSpace(), { user: buildUser({ role: 'operator' }) });
+    await renderEnquiryForm(addSpace(), { user: buildUser({ role: 'operator' }) });
     await completeSubmit();
 
     await pressButton('View my enquiries');
@@ -106,7 +107,7 @@ describe('enquiry submit', () => {
 
   it('completes after the sign-in that a 401 prompts', async () => {
     const user = buildUser();
-    const { services } = await renderEnquiryForm(createSpace(), { user });
+    const { services } = await renderEnquiryForm(addSpace(), { user });
     mockApi.expireSessions();
     await pressButton('Send enquiry');
 

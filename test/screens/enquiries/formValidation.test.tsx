@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addToCalendarDate, getTodayInIndia } from '@/utils/date';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
-import { createSpace, renderEnquiryForm } from '../../support/enquiries';
+import { renderEnquiryForm } from '../../support/enquiries';
 import { fillField, pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
+import { addSpace } from '../../support/spaces';
 
 async function selectYesterday() {
   await pressButton(/^Start date/);
@@ -46,7 +47,7 @@ describe('enquiry validation', () => {
   });
 
   it('shows the error of an untouched field on submit', async () => {
-    await renderEnquiryForm(createSpace(), { user: buildUser({ phone: null }) });
+    await renderEnquiryForm(addSpace(), { user: buildUser({ phone: null }) });
 
     await pressButton('Send enquiry');
 

@@ -2,17 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import { buildActions } from '../../../dev/mock-api/records/enquiries';
-import {
-  CLOSED,
-  createEnquiry,
-  createSpace,
-  emitEnquiryChange,
-  EXPIRED,
-  REPLIED,
-} from '../../support/enquiries';
+import { CLOSED, createEnquiry, emitEnquiryChange, EXPIRED, REPLIED } from '../../support/enquiries';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { completeSignIn, renderScreen } from '../../support/renderApp';
+import { addSpace } from '../../support/spaces';
 
 function renderList(role: 'seeker' | 'operator' = 'seeker') {
   return renderScreen('Enquiries', { user: buildUser({ role }) });
@@ -64,7 +58,7 @@ describe('My enquiries', () => {
 
   it('filters by status', async () => {
     createEnquiry();
-    createEnquiry({ ...CLOSED, space: createSpace({ name: 'Teak House' }) });
+    createEnquiry({ ...CLOSED, space: addSpace({ name: 'Teak House' }) });
     await renderList();
 
     await pressControl('radio', 'Closed');
@@ -144,7 +138,7 @@ describe('operator inbox', () => {
 
   it('filters by space', async () => {
     createEnquiry({ viewerRole: 'operator' });
-    createEnquiry({ viewerRole: 'operator', space: createSpace({ name: 'Teak House' }) });
+    createEnquiry({ viewerRole: 'operator', space: addSpace({ name: 'Teak House' }) });
     await renderList('operator');
     await pressButton('Filter by space, All spaces');
 
@@ -154,7 +148,7 @@ describe('operator inbox', () => {
   });
 
   it('searches a long list of spaces', async () => {
-    for (const name of ['Teak House', 'Oak', 'Palm', 'Fig', 'Pine']) createSpace({ name });
+    for (const name of ['Teak House', 'Oak', 'Palm', 'Fig', 'Pine']) addSpace({ name });
     await renderList('operator');
     await pressButton('Filter by space, All spaces');
 
@@ -172,7 +166,7 @@ describe('operator inbox', () => {
   });
 
   it('switches to the operator’s own enquiries', async () => {
-    createEnquiry({ space: createSpace({ name: 'Teak House' }) });
+    createEnquiry({ space: addSpace({ name: 'Teak House' }) });
     await renderList('operator');
 
     await pressControl('radio', 'My enquiries');

@@ -4,10 +4,11 @@ import { Linking } from 'react-native';
 import { getSearchSnapshot } from '@/store/search.store';
 
 import { buildActions } from '../../../dev/mock-api/records/enquiries';
-import { CLOSED, createEnquiry, createSpace, EXPIRED, renderThread } from '../../support/enquiries';
+import { CLOSED, createEnquiry, EXPIRED, renderThread } from '../../support/enquiries';
 import { fillField, pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { getCurrentRoute, waitForRoute } from '../../support/renderApp';
+import { addSpace } from '../../support/spaces';
 
 describe('seeker actions', () => {
   it('closes the enquiry from the menu', async () => {
@@ -37,7 +38,7 @@ describe('seeker actions', () => {
 
   it('opens a prefilled form from an expired enquiry', async () => {
     const allowedActions = buildActions({ canEnquireAgain: true });
-    await renderThread(createEnquiry({ ...EXPIRED, space: createSpace(), allowedActions }));
+    await renderThread(createEnquiry({ ...EXPIRED, space: addSpace(), allowedActions }));
 
     await pressButton('Enquire again');
 
@@ -45,7 +46,7 @@ describe('seeker actions', () => {
   });
 
   it('searches for spaces similar to an expired enquiry', async () => {
-    const space = createSpace({ cityId: 'mumbai', type: 'private_office' });
+    const space = addSpace({ cityId: 'mumbai', type: 'private_office' });
     await renderThread(createEnquiry({ ...EXPIRED, space, plan: 'day', allowedActions: buildActions() }));
 
     await pressButton('Similar spaces');

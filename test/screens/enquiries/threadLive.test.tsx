@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import type { Schema } from '@/api/types';
 import { queryClient } from '@/query/queryClient';
 
-import { createEnquiry, createEntry, listMessageBodies, renderThread } from '../../support/enquiries';
+import { createEnquiry, createThreadEntry, listMessageBodies, renderThread } from '../../support/enquiries';
 import { mockApi } from '../../support/mockApi';
 
 /** Defers every later refetch, so that only the socket can add a message. */
@@ -25,7 +25,7 @@ async function emitMessage(message: Schema<'EnquiryMessage'>) {
 it('shows a message from the socket before the refetch resolves', async () => {
   const { enquiry } = await renderConnectedThread();
 
-  await emitMessage(createEntry(enquiry, { body: 'Second' }));
+  await emitMessage(createThreadEntry(enquiry, { body: 'Second' }));
 
   expect(listMessageBodies()).toEqual(['First', 'Second']);
 });
@@ -33,24 +33,24 @@ it('shows a message from the socket before the refetch resolves', async () => {
 it('leaves an own message to the refetch', async () => {
   const { enquiry } = await renderConnectedThread();
 
-  await emitMessage(createEntry(enquiry, { body: 'Second', senderRole: 'seeker' }));
+  await emitMessage(createThreadEntry(enquiry, { body: 'Second', senderRole: 'seeker' }));
 
   expect(listMessageBodies()).toEqual(['First']);
 });
 
 it('leaves a message that follows a missed event to the refetch', async () => {
   const { enquiry } = await renderConnectedThread();
-  createEntry(enquiry, { body: 'Second' });
+  createThreadEntry(enquiry, { body: 'Second' });
 
-  await emitMessage(createEntry(enquiry, { body: 'Third' }));
+  await emitMessage(createThreadEntry(enquiry, { body: 'Third' }));
 
   expect(listMessageBodies()).toEqual(['First']);
 });
 
 it('shows a message from the socket once after the refetch', async () => {
   const { enquiry, releaseRefetch } = await renderConnectedThread();
-  await emitMessage(createEntry(enquiry, { body: 'Second' }));
-  createEntry(enquiry, { body: 'Third' });
+  await emitMessage(createThreadEntry(enquiry, { body: 'Second' }));
+  createThreadEntry(enquiry, { body: 'Third' });
 
   releaseRefetch();
 

@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import {
   createEnquiry,
-  createEntry,
+  createThreadEntry,
   emitEnquiryChange,
   listMessageBodies,
   renderThread,
@@ -76,7 +76,7 @@ describe('thread content', () => {
     ['Message removed with the account', { kind: 'message', body: '' }],
   ] as const)('shows the event "%s"', async (expectedText, event) => {
     const enquiry = createEnquiry();
-    createEntry(enquiry, event);
+    createThreadEntry(enquiry, event);
 
     await renderThread(enquiry);
 
@@ -87,8 +87,8 @@ describe('thread content', () => {
     const enquiry = createEnquiry({ message: 'First' });
     const { services } = await renderThread(enquiry);
     act(() => services.network.setOnline(false));
-    createEntry(enquiry, { body: 'Second' });
-    createEntry(enquiry, { body: 'Third' });
+    createThreadEntry(enquiry, { body: 'Second' });
+    createThreadEntry(enquiry, { body: 'Third' });
 
     act(() => services.network.setOnline(true));
 
@@ -103,7 +103,7 @@ describe('thread content', () => {
       expect(mockApi.listRequests(`GET /enquiries/${enquiry.id}/messages`)).not.toEqual([]),
     );
     restoreRoute();
-    createEntry(enquiry, { body: 'Hello!' });
+    createThreadEntry(enquiry, { body: 'Hello!' });
 
     await emitEnquiryChange(enquiry);
 
@@ -114,7 +114,7 @@ describe('thread content', () => {
 describe('reading a thread', () => {
   it('moves the read cursor to the newest message', async () => {
     const enquiry = createEnquiry();
-    createEntry(enquiry, { body: 'Hello!' });
+    createThreadEntry(enquiry, { body: 'Hello!' });
 
     await renderThread(enquiry);
 
@@ -123,9 +123,9 @@ describe('reading a thread', () => {
 
   it('keeps the unread divider unchanged by a live message', async () => {
     const enquiry = createEnquiry();
-    createEntry(enquiry, { body: 'Hello!' });
+    createThreadEntry(enquiry, { body: 'Hello!' });
     await renderThread(enquiry);
-    createEntry(enquiry, { body: 'Are you there?' });
+    createThreadEntry(enquiry, { body: 'Are you there?' });
 
     await emitEnquiryChange(enquiry);
 
@@ -149,7 +149,7 @@ describe('reading a thread', () => {
     await renderThread(enquiry);
     await hideThread();
     for (const body of ['Second', 'Third']) {
-      createEntry(enquiry, { body });
+      createThreadEntry(enquiry, { body });
       await emitEnquiryChange(enquiry);
       await screen.findByText(body, { includeHiddenElements: true });
     }

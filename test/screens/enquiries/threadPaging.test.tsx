@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createEnquiry, createEntry, emitEnquiryChange, renderThread } from '../../support/enquiries';
+import { createEnquiry, createThreadEntry, emitEnquiryChange, renderThread } from '../../support/enquiries';
 import { mockApi } from '../../support/mockApi';
 
 const OLDEST_ROWS = [{ message: { body: 'Oldest' } }, { type: 'day' }];
@@ -8,7 +8,7 @@ const OLDEST_ROWS = [{ message: { body: 'Oldest' } }, { type: 'day' }];
 /** A page holds 50 of the thread's 60 entries. */
 async function renderLongThread(readSequence = 60) {
   const enquiry = createEnquiry({ message: 'Oldest', readSequence });
-  for (let index = 2; index <= 60; index += 1) createEntry(enquiry, { body: `Reply ${index}` });
+  for (let index = 2; index <= 60; index += 1) createThreadEntry(enquiry, { body: `Reply ${index}` });
   await renderThread(enquiry);
   return enquiry;
 }

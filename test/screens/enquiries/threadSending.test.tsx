@@ -5,17 +5,17 @@ import { buildUser } from '../../../dev/mock-api/records/auth';
 import {
   CLOSED,
   createEnquiry,
-  createEntry,
+  createThreadEntry,
   emitEnquiryChange,
   listIdempotencyKeys,
   listMessageBodies,
   renderThread,
   sendMessage,
 } from '../../support/enquiries';
+import type { FakeServices } from '../../support/fakes';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { getCurrentRoute, renderScreen, signIn } from '../../support/renderApp';
-import type { FakeServices } from '../../support/fakes';
 import { resetStores } from '../../support/resettableZustand';
 
 const SEND_ROUTE = 'POST /enquiries/:id/messages';
@@ -117,7 +117,7 @@ describe('a failed message', () => {
     await renderThread(enquiry);
     await failMessage('Second');
     const idempotencyKey = String(listIdempotencyKeys(`POST /enquiries/${enquiry.id}/messages`)[0]);
-    createEntry(enquiry, { senderRole: 'seeker', body: 'Second', idempotencyKey });
+    createThreadEntry(enquiry, { senderRole: 'seeker', body: 'Second', idempotencyKey });
 
     await emitEnquiryChange(enquiry);
 

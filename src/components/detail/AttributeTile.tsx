@@ -6,13 +6,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 
-interface FactTileProps {
+interface AttributeTileProps {
   icon: IconName;
   value: string;
   caption: string;
 }
 
-export function FactTile({ icon, value, caption }: FactTileProps): ReactElement {
+export function AttributeTile({ icon, value, caption }: AttributeTileProps): ReactElement {
   return (
     <Card accessible variant="outlined" style={styles.tile}>
       <Icon name={icon} size={18} />

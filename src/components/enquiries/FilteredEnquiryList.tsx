@@ -16,14 +16,14 @@ const DEFAULT_FILTERS: Record<Schema<'Role'>, EnquiryFilter> = {
   operator: { role: 'operator', status: 'all' },
 };
 
-interface EnquiryBrowserProps {
+interface FilteredEnquiryListProps {
   role: Schema<'Role'>;
   /** Content between the title and the status filter. */
   children?: ReactNode;
 }
 
 /** The title, filters and list of the Enquiries tab. Each role keeps its own filter. */
-export function EnquiryBrowser({ role, children }: EnquiryBrowserProps): ReactElement {
+export function FilteredEnquiryList({ role, children }: FilteredEnquiryListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);

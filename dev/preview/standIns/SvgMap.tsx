@@ -14,7 +14,7 @@ interface DragStart {
 }
 
 /** A repeating street pattern under the app's pins. Dragging pans it and the wheel zooms it. */
-export function DrawnMap({ ref, isInteractive = true, ...props }: MapViewProps): ReactElement {
+export function SvgMap({ ref, isInteractive = true, ...props }: MapViewProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
   const [bounds, setBounds] = useState(props.initialBounds);
   const [dragStart, setDragStart] = useState<DragStart | null>(null);

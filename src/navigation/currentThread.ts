@@ -1,7 +1,7 @@
-import { navigationRef } from '@/navigation/navigationRef';
+import { navigationRef } from './navigationRef';
 
 /** Returns the id of the enquiry whose thread is the current screen. */
-export function getOpenEnquiryId(): string | null {
+export function getCurrentThreadEnquiryId(): string | null {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   return route?.name === 'EnquiryThread' ? route.params.enquiryId : null;
 }

@@ -35,14 +35,14 @@ export function formatReplyDue({ replyDueDate, isOverdue, viewerRole }: Enquiry)
   return i18n.t(`enquiry.${isOverdue ? 'replyOverdue' : 'replyDue'}.${viewerRole}`, { date });
 }
 
-export function formatEnquiryFacts(enquiry: Enquiry): string {
+export function formatEnquirySubtitle(enquiry: Enquiry): string {
   const teamSize = preventLineBreaks(formatPeopleCount(enquiry.teamSize));
   const startDate = preventLineBreaks(formatCalendarDate(enquiry.startDate, 'dayMonth'));
-  const facts =
+  const labels =
     enquiry.viewerRole === 'seeker'
       ? [teamSize, startDate, preventLineBreaks(formatDuration(enquiry))]
       : [enquiry.space.name, teamSize, startDate];
-  return joinLabels(facts);
+  return joinLabels(labels);
 }
 
 function formatSeekerNextStep(enquiry: Enquiry): string | null {

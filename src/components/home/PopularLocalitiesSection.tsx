@@ -14,7 +14,7 @@ import { HomeSection } from './HomeSection';
 
 const MAX_LOCALITY_COUNT = 6;
 
-export function PopularAreasSection(): ReactElement | null {
+export function PopularLocalitiesSection(): ReactElement | null {
   const { t } = useTranslation();
   const city = useSelectedCity();
   const { data: localities = [] } = useLocalities(city.id);
@@ -22,7 +22,7 @@ export function PopularAreasSection(): ReactElement | null {
 
   if (localities.length === 0) return null;
   return (
-    <HomeSection title={t('discovery.home.popularAreas')}>
+    <HomeSection title={t('discovery.home.popularLocalities')}>
       <View style={styles.list}>
         <ListSection>
           {localities.slice(0, MAX_LOCALITY_COUNT).map(({ name, spaceCount }) => (
