@@ -1,4 +1,4 @@
-import { DEFAULT_FILTERS } from '@/utils/searchFilters';
+import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/searchFilters';
+import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/search/searchFilters';
 
 import { BENGALURU } from '../../dev/mock-api/records/discovery';
 import { openApp } from './app';

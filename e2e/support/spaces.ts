@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { Client } from 'pg';
 
 import type { Schema } from '@/api/types';
-import { DEFAULT_FILTERS } from '@/utils/searchFilters';
+import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 
 import { BENGALURU } from '../../dev/mock-api/records/discovery';
 import { openApp, type OpenAppOptions } from './app';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { currentUserRefreshOptions } from '@/hooks/useProfile';
+import { currentUserRefreshOptions } from '@/hooks/profile/useProfile';
 import { useIsSignedIn } from '@/store/session.store';
 
 /** Refetches the user, whose profile or role can change on another device or in the back office. */

@@ -2,9 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { connectRealtime } from '@/api/realtime';
-import { invalidateEnquiries } from '@/hooks/enquiryKeys';
-import { cacheRealtimeMessage } from '@/hooks/useMessages';
-import { invalidateCurrentUser } from '@/hooks/useProfile';
+import { invalidateEnquiries } from '@/hooks/enquiries/enquiryKeys';
+import { invalidateCurrentUser } from '@/hooks/profile/useProfile';
+import { cacheRealtimeMessage } from '@/hooks/thread/useMessages';
 import { usePlatformServices } from '@/platform';
 import { useSessionToken } from '@/store/session.store';
 

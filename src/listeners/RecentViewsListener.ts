@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { mergeRecentViews } from '@/api/recent.api';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { invalidateRecentViews } from '@/hooks/useRecentViews';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { invalidateRecentViews } from '@/hooks/recent/useRecentViews';
 import { removeLocalViews, useRecentStore, type LocalView } from '@/store/recent.store';
 import { useSessionStore } from '@/store/session.store';
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Schema } from '@/api/types';
-import { loadCity } from '@/hooks/useCities';
+import { loadCity } from '@/hooks/cities/useCities';
 import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Unsubscribe } from '@/platform';

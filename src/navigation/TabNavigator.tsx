@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useUnreadEnquiryCount } from '@/hooks/useEnquiries';
+import { useUnreadEnquiryCount } from '@/hooks/enquiries/useEnquiries';
 import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { HomeScreen } from '@/screens/discovery/HomeScreen';
 import { OnboardingScreen } from '@/screens/discovery/OnboardingScreen';

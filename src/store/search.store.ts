@@ -6,7 +6,7 @@ import {
   DEFAULT_FILTERS,
   MIN_TEAM_SIZE,
   type SearchFilters,
-} from '@/utils/searchFilters';
+} from '@/utils/search/searchFilters';
 
 import { createPersistedStore } from './persistedStore';
 

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
-import { enquiryKeys } from '@/hooks/enquiryKeys';
+import { enquiryKeys } from '@/hooks/enquiries/enquiryKeys';
 import { RealtimeListener } from '@/listeners/RealtimeListener';
 import { queryClient } from '@/query/queryClient';
 import { endSession } from '@/store/session.store';

@@ -6,7 +6,7 @@ import { Button, Text, TextInput } from 'react-native';
 
 import { apiClient } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessage';
-import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { SessionExpiryListener } from '@/listeners/SessionExpiryListener';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useSessionStore } from '@/store/session.store';

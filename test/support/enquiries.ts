@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import type { Schema } from '@/api/types';
-import { invalidateEnquiries } from '@/hooks/enquiryKeys';
+import { invalidateEnquiries } from '@/hooks/enquiries/enquiryKeys';
 
 import { buildUser } from '../../dev/mock-api/records/auth';
 import { addEnquiry, addMessage } from '../../dev/mock-api/records/enquiries';

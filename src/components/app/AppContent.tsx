@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { AppEnvironment } from '@/api/initializeApi';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useAppStartup } from '@/hooks/useAppStartup';
+import { useAppStartup } from '@/hooks/app/useAppStartup';
 import { AppListeners } from '@/listeners/AppListeners';
 import { createLinking } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/navigationRef';

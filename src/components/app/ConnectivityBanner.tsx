@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useIsServerUnreachable } from '@/hooks/useIsServerUnreachable';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useIsServerUnreachable } from '@/hooks/app/useIsServerUnreachable';
 import { colors, spacing } from '@/theme';
 
 export function ConnectivityBanner(): ReactElement | null {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePermission } from '@/hooks/usePermission';
+import { usePermission } from '@/hooks/app/usePermission';
 import { usePlatformServices } from '@/platform';
 import { colors, radii, sizes, spacing } from '@/theme';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { LargeTitle } from '@/components/ui/LargeTitle';
-import { useAskAssistant } from '@/hooks/useAskAssistant';
-import { useRemainingTurnCount } from '@/hooks/useAssistantTurns';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useAskAssistant } from '@/hooks/assistant/useAskAssistant';
+import { useRemainingTurnCount } from '@/hooks/assistant/useAssistantTurns';
 import { startNewSearch, useTurnContext } from '@/store/assistant.store';
 import { spacing } from '@/theme';
 

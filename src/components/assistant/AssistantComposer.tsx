@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Composer } from '@/components/ui/Composer';
 import { Notice } from '@/components/ui/Notice';
-import { ASSISTANT_DRAFT_KEY } from '@/hooks/useAskAssistant';
-import { useVoiceRecorder } from '@/hooks/useVoiceRecorder';
+import { ASSISTANT_DRAFT_KEY } from '@/hooks/assistant/useAskAssistant';
+import { useVoiceRecorder } from '@/hooks/assistant/useVoiceRecorder';
 import { setDraft, useDraft } from '@/store/draft.store';
 
 import type { AskProps } from './assistantProps';

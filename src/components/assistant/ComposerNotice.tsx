@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import { hasErrorCode } from '@/api/errors';
 import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Notice } from '@/components/ui/Notice';
-import type { AskAssistant, SendRequest } from '@/hooks/useAskAssistant';
+import type { AskAssistant, SendRequest } from '@/hooks/assistant/useAskAssistant';
 
 interface ComposerNoticeProps {
   isOffline: boolean;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/app/ErrorState';
-import type { AssistantRequest } from '@/hooks/useAskAssistant';
-import { useAssistantTurns } from '@/hooks/useAssistantTurns';
+import type { AssistantRequest } from '@/hooks/assistant/useAskAssistant';
+import { useAssistantTurns } from '@/hooks/assistant/useAssistantTurns';
 import { spacing } from '@/theme';
 
 import { AssistantIntro } from './AssistantIntro';

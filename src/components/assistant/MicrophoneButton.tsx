@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { VoiceRecorder } from '@/hooks/useVoiceRecorder';
+import type { VoiceRecorder } from '@/hooks/assistant/useVoiceRecorder';
 import { colors, opacities, radii, sizes } from '@/theme';
 
 const CANCEL_DISTANCE = 90;

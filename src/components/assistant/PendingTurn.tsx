@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChatBubble } from '@/components/ui/ChatBubble';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import type { AssistantRequest } from '@/hooks/useAskAssistant';
+import type { AssistantRequest } from '@/hooks/assistant/useAskAssistant';
 import { spacing } from '@/theme';
 
 import { ShortlistSkeleton } from './ShortlistSkeleton';

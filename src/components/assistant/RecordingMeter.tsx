@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { InlineButton } from '@/components/ui/InlineButton';
 import { Typography } from '@/components/ui/Typography';
-import { MAX_RECORDING_MS, type Recording } from '@/hooks/useVoiceRecorder';
+import { MAX_RECORDING_MS, type Recording } from '@/hooks/assistant/useVoiceRecorder';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 const COUNTDOWN_SECONDS = 10;

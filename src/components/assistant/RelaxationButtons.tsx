@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
 import { joinLabels } from '@/utils/text';
 
 import type { TurnProps } from './assistantProps';

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { useOpenResults } from '@/hooks/useOpenResults';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
+import { useOpenResults } from '@/hooks/search/useOpenResults';
+import { useOpenSpace } from '@/hooks/spaces/useOpenSpace';
 import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, replaceCompareSet } from '@/store/compare.store';
 import { selectPlan, updateFilters } from '@/store/search.store';
 import { showToast } from '@/store/toast.store';
 import { spacing } from '@/theme';
-import { convertToSearchSnapshot } from '@/utils/assistantCriteria';
+import { convertToSearchSnapshot } from '@/utils/search/assistantCriteria';
 
 import { ShortlistCard } from './ShortlistCard';
 

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { PagingFooter } from '@/components/app/PagingFooter';
-import { useAssistantTurns } from '@/hooks/useAssistantTurns';
+import { useAssistantTurns } from '@/hooks/assistant/useAssistantTurns';
 import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ChatBubble } from '@/components/ui/ChatBubble';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { listCriteriaLabels } from '@/utils/assistantCriteria';
+import { listCriteriaLabels } from '@/utils/search/assistantCriteria';
 
 import type { TurnProps } from './assistantProps';
 import { RelaxationButtons } from './RelaxationButtons';

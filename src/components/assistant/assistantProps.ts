@@ -1,5 +1,5 @@
 import type { Schema } from '@/api/types';
-import type { SendRequest } from '@/hooks/useAskAssistant';
+import type { SendRequest } from '@/hooks/assistant/useAskAssistant';
 
 export interface AskProps {
   canAsk: boolean;

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Typography } from '@/components/ui/Typography';
 import { colors, sizes, spacing } from '@/theme';
-import { CODE_LENGTH } from '@/utils/oneTimeCode';
+import { CODE_LENGTH } from '@/utils/account/oneTimeCode';
 
 interface CodeFieldProps {
   code: string;

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { InlineButton } from '@/components/ui/InlineButton';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
-import { useCodeStep } from '@/hooks/useCodeStep';
-import type { IdentifierStep } from '@/hooks/useIdentifierStep';
+import { useCodeStep } from '@/hooks/auth/useCodeStep';
+import type { IdentifierStep } from '@/hooks/auth/useIdentifierStep';
 import { spacing } from '@/theme';
 import { formatPhoneNumber } from '@/utils/phone';
 

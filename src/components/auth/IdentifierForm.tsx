@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
-import type { IdentifierStep } from '@/hooks/useIdentifierStep';
+import type { IdentifierStep } from '@/hooks/auth/useIdentifierStep';
 import { sizes, spacing } from '@/theme';
-import type { IdentityKind } from '@/utils/identifier';
+import type { IdentityKind } from '@/utils/account/identifier';
 
 const INPUT_PROPS_BY_KIND = {
   phone: { inputMode: 'tel', autoComplete: 'tel' },

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
-import { usePasskeySignIn } from '@/hooks/useSignIn';
+import { usePasskeySignIn } from '@/hooks/auth/useSignIn';
 
 export function PasskeySignIn({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Typography } from '@/components/ui/Typography';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/ui/useCountdown';
 import { sizes } from '@/theme';
 
 const RESEND_DELAY_SECONDS = 30;

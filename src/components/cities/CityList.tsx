@@ -8,9 +8,9 @@ import { BottomInset } from '@/components/ui/BottomInset';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Typography } from '@/components/ui/Typography';
-import { useCities } from '@/hooks/useCities';
+import { useCities } from '@/hooks/cities/useCities';
 import { spacing } from '@/theme';
-import { filterCities } from '@/utils/cityFilter';
+import { filterCities } from '@/utils/search/cityFilter';
 
 import { CityRow, CityRowSkeleton } from './CityRow';
 

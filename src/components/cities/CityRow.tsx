@@ -9,7 +9,7 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { colors, radii, sizes, spacing } from '@/theme';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
 
 interface CityRowProps {
   city: Schema<'City'>;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { useCompareToggle } from '@/hooks/useCompareToggle';
+import { useCompareToggle } from '@/hooks/compare/useCompareToggle';
 import { MIN_COMPARE_COUNT, useCompareEntries } from '@/store/compare.store';
 
 export function CompareActions({ space }: { space: Schema<'SpaceSummary'> }): ReactElement {

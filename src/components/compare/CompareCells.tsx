@@ -8,10 +8,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { usePlan } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { hasBestValue, type RankedRow } from '@/utils/bestValue';
+import { hasBestValue, type RankedRow } from '@/utils/compare/bestValue';
 import { formatInr } from '@/utils/currency';
-import { describePriceBasis, getGstLabel } from '@/utils/priceLabels';
-import { getAmenityLabel } from '@/utils/spaceLabels';
+import { describePriceBasis, getGstLabel } from '@/utils/spaces/priceLabels';
+import { getAmenityLabel } from '@/utils/spaces/spaceLabels';
 
 /** A larger amount does not fit a column in the heading size. */
 const MAX_HEADING_AMOUNT_INR = 999_999;

@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useCompareToggle } from '@/hooks/useCompareToggle';
+import { useCompareToggle } from '@/hooks/compare/useCompareToggle';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 interface CompareCheckboxProps {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
+import { useOpenSpace } from '@/hooks/spaces/useOpenSpace';
 import { removeFromCompareSet, replaceCompareSet, useCompareEntries } from '@/store/compare.store';
 import { showToast } from '@/store/toast.store';
 import { radii, spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
 import { colors, sizes, spacing } from '@/theme';
-import type { CompareWidths } from '@/utils/compareWidths';
+import type { CompareWidths } from '@/utils/compare/compareWidths';
 
 export interface CompareLayout extends CompareWidths {
   spaces: Schema<'SpaceSummary'>[];

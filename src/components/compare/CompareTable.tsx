@@ -5,11 +5,11 @@ import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useStartEnquiry } from '@/hooks/useStartEnquiry';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useStartEnquiry } from '@/hooks/enquiries/useStartEnquiry';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { colors, spacing } from '@/theme';
-import { calculateCompareWidths } from '@/utils/compareWidths';
+import { calculateCompareWidths } from '@/utils/compare/compareWidths';
 
 import { CompareColumnHeader } from './CompareColumnHeader';
 import { CompareRow, type CompareLayout } from './CompareRow';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/app/ErrorState';
 import { Notice } from '@/components/ui/Notice';
-import { useComparedSpaces } from '@/hooks/useComparedSpaces';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useComparedSpaces } from '@/hooks/compare/useComparedSpaces';
 
 import { CompareSkeleton } from './CompareSkeleton';
 import { CompareTable } from './CompareTable';

@@ -5,8 +5,13 @@ import { AMENITIES } from '@/components/spaces/spaceAttributes';
 import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Typography } from '@/components/ui/Typography';
 import { i18n } from '@/i18n';
-import type { RankedRow } from '@/utils/bestValue';
-import { formatDistance, formatPeopleCount, getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaceLabels';
+import type { RankedRow } from '@/utils/compare/bestValue';
+import {
+  formatDistance,
+  formatPeopleCount,
+  getAmenityLabel,
+  getSpaceTypeLabel,
+} from '@/utils/spaces/spaceLabels';
 
 import { AmenityCell, PriceCell, RankedCell, TotalCell } from './CompareCells';
 

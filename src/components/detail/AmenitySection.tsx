@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { getAmenityLabel } from '@/utils/spaceLabels';
+import { getAmenityLabel } from '@/utils/spaces/spaceLabels';
 
 export function AmenitySection({ amenities }: { amenities: Schema<'Amenity'>[] }): ReactElement | null {
   const { t } = useTranslation();

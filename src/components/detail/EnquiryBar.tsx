@@ -9,12 +9,12 @@ import { SpacePrice } from '@/components/spaces/SpacePrice';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import type { PlanSelection } from '@/hooks/usePlanSelection';
-import { useStartEnquiry } from '@/hooks/useStartEnquiry';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useStartEnquiry } from '@/hooks/enquiries/useStartEnquiry';
+import type { PlanSelection } from '@/hooks/spaces/usePlanSelection';
 import { useTeamSize } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { describeTeamTotal } from '@/utils/planOptionLabels';
+import { describeTeamTotal } from '@/utils/spaces/planOptionLabels';
 
 interface EnquiryBarProps {
   space: Schema<'SpaceSummary'>;

@@ -6,10 +6,10 @@ import type { Schema } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { Typography } from '@/components/ui/Typography';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { calculateBounds, usePlatformServices } from '@/platform';
 import { spacing } from '@/theme';
-import { formatAddress } from '@/utils/address';
+import { formatAddress } from '@/utils/spaces/address';
 
 import { openInMaps } from './spaceActions';
 

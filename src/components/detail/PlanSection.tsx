@@ -7,12 +7,12 @@ import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import type { PlanSelection } from '@/hooks/usePlanSelection';
+import type { PlanSelection } from '@/hooks/spaces/usePlanSelection';
 import { useTeamSize } from '@/store/search.store';
 import { spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
-import { describeTeamFit, getPriceUnitLabel } from '@/utils/planOptionLabels';
-import { getGstLabel } from '@/utils/priceLabels';
+import { describeTeamFit, getPriceUnitLabel } from '@/utils/spaces/planOptionLabels';
+import { getGstLabel } from '@/utils/spaces/priceLabels';
 
 interface PlanSectionProps {
   selection: PlanSelection;

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Schema } from '@/api/types';
 import { Screen } from '@/components/ui/Screen';
-import { invalidateSpace } from '@/hooks/spaceKeys';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useIsServerUnreachable } from '@/hooks/useIsServerUnreachable';
-import { usePlanSelection } from '@/hooks/usePlanSelection';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useRecordView } from '@/hooks/useRecentViews';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useIsServerUnreachable } from '@/hooks/app/useIsServerUnreachable';
+import { useRecordView } from '@/hooks/recent/useRecentViews';
+import { invalidateSpace } from '@/hooks/spaces/spaceKeys';
+import { usePlanSelection } from '@/hooks/spaces/usePlanSelection';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useIsSignedIn } from '@/store/session.store';
 import { radii } from '@/theme';
 

@@ -8,8 +8,8 @@ import { RatingLabel } from '@/components/ui/RatingLabel';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { describeReplyTime, formatReplyDuration } from '@/utils/replyTime';
-import { formatDistance, formatTypeAndLocality } from '@/utils/spaceLabels';
+import { describeReplyTime, formatReplyDuration } from '@/utils/spaces/replyTime';
+import { formatDistance, formatTypeAndLocality } from '@/utils/spaces/spaceLabels';
 import { joinLabels } from '@/utils/text';
 
 import { AttributeTile } from './AttributeTile';

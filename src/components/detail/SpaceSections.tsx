@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schema } from '@/api/types';
 import { CompareActions } from '@/components/compare/CompareActions';
 import { ReviewSection } from '@/components/reviews/ReviewSection';
-import type { PlanSelection } from '@/hooks/usePlanSelection';
+import type { PlanSelection } from '@/hooks/spaces/usePlanSelection';
 
 import { AmenitySection } from './AmenitySection';
 import { DetailLoadStatus } from './DetailLoadStatus';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { EnquiryFilter } from '@/hooks/useEnquiries';
+import type { EnquiryFilter } from '@/hooks/enquiries/useEnquiries';
 
 const ICONS = {
   seeker: { icon: 'chatbubbles', badgeIcon: 'add' },

@@ -9,11 +9,15 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Photo } from '@/components/ui/Photo';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { Typography } from '@/components/ui/Typography';
-import { cacheEnquiry } from '@/hooks/useEnquiry';
+import { cacheEnquiry } from '@/hooks/enquiries/useEnquiry';
 import { usePendingMessages } from '@/store/pendingMessage.store';
 import { radii, spacing } from '@/theme';
 import { formatRecentInstant } from '@/utils/date';
-import { formatEnquiryPreview, formatEnquirySubtitle, getCounterpartName } from '@/utils/enquiryLabels';
+import {
+  formatEnquiryPreview,
+  formatEnquirySubtitle,
+  getCounterpartName,
+} from '@/utils/enquiries/enquiryLabels';
 
 import { EnquiryStatusBadge } from './EnquiryStatusBadge';
 

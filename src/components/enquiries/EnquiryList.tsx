@@ -6,9 +6,9 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/app/ErrorState';
 import { PagingFooter } from '@/components/app/PagingFooter';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { invalidateEnquiries } from '@/hooks/enquiryKeys';
-import { useEnquiries, type EnquiryFilter } from '@/hooks/useEnquiries';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { invalidateEnquiries } from '@/hooks/enquiries/enquiryKeys';
+import { useEnquiries, type EnquiryFilter } from '@/hooks/enquiries/useEnquiries';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 

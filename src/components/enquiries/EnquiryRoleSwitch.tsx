@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useEnquiryCounts } from '@/hooks/useEnquiries';
+import { useEnquiryCounts } from '@/hooks/enquiries/useEnquiries';
 import { spacing } from '@/theme';
-import { appendCount } from '@/utils/enquiryLabels';
+import { appendCount } from '@/utils/enquiries/enquiryLabels';
 
 const ROLES: Schema<'Role'>[] = ['operator', 'seeker'];
 

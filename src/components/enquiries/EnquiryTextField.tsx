@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
+import type { EnquiryFormApi } from '@/hooks/enquiries/useEnquiryForm';
 
 interface EnquiryTextFieldProps extends Omit<TextFieldProps, 'label' | 'value'> {
   form: EnquiryFormApi;

@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { colors, radii, spacing } from '@/theme';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatReplyDue } from '@/utils/enquiryLabels';
-import { formatPeopleCount } from '@/utils/spaceLabels';
+import { formatDuration, formatReplyDue } from '@/utils/enquiries/enquiryLabels';
+import { formatPeopleCount } from '@/utils/spaces/spaceLabels';
 import { preventLineBreaks } from '@/utils/text';
 
 export function EnquiryTimeline({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {

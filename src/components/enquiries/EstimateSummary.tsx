@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
-import type { EstimateResult } from '@/hooks/useEstimate';
+import type { EstimateResult } from '@/hooks/enquiries/useEstimate';
 import { spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
-import { formatDuration } from '@/utils/enquiryLabels';
+import { formatDuration } from '@/utils/enquiries/enquiryLabels';
 
 export function EstimateSummary({
   estimateQuery,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { LargeTitle } from '@/components/ui/LargeTitle';
-import { useToday } from '@/hooks/useAppFocus';
-import type { EnquiryFilter } from '@/hooks/useEnquiries';
+import { useToday } from '@/hooks/app/useAppFocus';
+import type { EnquiryFilter } from '@/hooks/enquiries/useEnquiries';
 
 import { EnquiryList } from './EnquiryList';
 import { InboxSpaceFilter } from './InboxSpaceFilter';

@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { Typography } from '@/components/ui/Typography';
-import { useInboxSpaces } from '@/hooks/useEnquiries';
+import { useInboxSpaces } from '@/hooks/enquiries/useEnquiries';
 
 const MIN_SEARCHABLE_SPACE_COUNT = 8;
 

@@ -6,10 +6,10 @@ import type { Schema } from '@/api/types';
 import { PlanToggle } from '@/components/spaces/PlanToggle';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
+import type { EnquiryFormApi } from '@/hooks/enquiries/useEnquiryForm';
 import { formatInr } from '@/utils/currency';
-import { filterOptionsByPlan, findDefaultOption, findPlanOption } from '@/utils/planOptions';
-import { getGstLabel, getPeriodLabel } from '@/utils/priceLabels';
+import { filterOptionsByPlan, findDefaultOption, findPlanOption } from '@/utils/spaces/planOptions';
+import { getGstLabel, getPeriodLabel } from '@/utils/spaces/priceLabels';
 import { joinLabels } from '@/utils/text';
 
 interface PlanOptionFieldsProps {

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Stepper } from '@/components/ui/Stepper';
-import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
-import { MAX_DURATIONS } from '@/utils/enquirySchema';
-import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/utils/searchFilters';
+import type { EnquiryFormApi } from '@/hooks/enquiries/useEnquiryForm';
+import { MAX_DURATIONS } from '@/utils/enquiries/enquirySchema';
+import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/utils/search/searchFilters';
 
 export function QuantityFields({ form }: { form: EnquiryFormApi }): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { SelectField } from '@/components/ui/SelectField';
-import type { EnquiryFormApi } from '@/hooks/useEnquiryForm';
+import type { EnquiryFormApi } from '@/hooks/enquiries/useEnquiryForm';
 import { usePlatformServices } from '@/platform';
 import { formatCalendarDate } from '@/utils/date';
-import { getStartDateRange } from '@/utils/enquirySchema';
+import { getStartDateRange } from '@/utils/enquiries/enquirySchema';
 
 export function StartDateField({ form }: { form: EnquiryFormApi }): ReactElement {
   const { t } = useTranslation();

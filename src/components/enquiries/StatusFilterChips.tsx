@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useEnquiryCounts, type EnquiryFilter, type StatusFilter } from '@/hooks/useEnquiries';
-import { appendCount } from '@/utils/enquiryLabels';
+import { useEnquiryCounts, type EnquiryFilter, type StatusFilter } from '@/hooks/enquiries/useEnquiries';
+import { appendCount } from '@/utils/enquiries/enquiryLabels';
 
 const STATUS_FILTERS: Record<Schema<'Role'>, StatusFilter[]> = {
   seeker: ['all', 'sent', 'replied', 'closed', 'expired'],

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/theme';
-import { toggleValue } from '@/utils/searchFilters';
+import { toggleValue } from '@/utils/search/searchFilters';
 
 const COLLAPSED_OPTION_COUNT = 5;
 

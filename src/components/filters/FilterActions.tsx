@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { Button } from '@/components/ui/Button';
-import { useResultCount, type SearchCriteria } from '@/hooks/useSpaceSearch';
+import { useResultCount, type SearchCriteria } from '@/hooks/search/useSpaceSearch';
 import { spacing } from '@/theme';
-import { parseFilterForm, type FilterFormValues } from '@/utils/filterForm';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { parseFilterForm, type FilterFormValues } from '@/utils/search/filterForm';
+import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
 
 const COUNT_DEBOUNCE_MS = 200;
 

@@ -10,9 +10,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stepper } from '@/components/ui/Stepper';
 import { replaceFilters, useFilters } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { buildFilterFormValues, parseFilterForm, validateFilterForm } from '@/utils/filterForm';
-import { DEFAULT_FILTERS, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/utils/searchFilters';
-import { getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaceLabels';
+import { buildFilterFormValues, parseFilterForm, validateFilterForm } from '@/utils/search/filterForm';
+import { DEFAULT_FILTERS, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/utils/search/searchFilters';
+import { getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaces/spaceLabels';
 
 import { BudgetField } from './BudgetField';
 import { ChipGroup } from './ChipGroup';

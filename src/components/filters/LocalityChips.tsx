@@ -6,7 +6,7 @@ import { RetryNotice } from '@/components/app/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { useLocalities } from '@/hooks/useCities';
+import { useLocalities } from '@/hooks/cities/useCities';
 import { useSelectedCity } from '@/store/search.store';
 import { radii, sizes } from '@/theme';
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useBrowseSpaces } from '@/hooks/useBrowseSpaces';
-import { useLocalities } from '@/hooks/useCities';
+import { useLocalities } from '@/hooks/cities/useCities';
+import { useBrowseSpaces } from '@/hooks/search/useBrowseSpaces';
 import { useSelectedCity } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
 
 import { HomeSection } from './HomeSection';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecentViews } from '@/hooks/useRecentViews';
-import { useResumeView } from '@/hooks/useResumeView';
+import { useRecentViews } from '@/hooks/recent/useRecentViews';
+import { useResumeView } from '@/hooks/recent/useResumeView';
 
 import { HomeSection } from './HomeSection';
 import { SpaceStrip } from './SpaceStrip';

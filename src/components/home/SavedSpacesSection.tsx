@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpaceRow } from '@/components/spaces/SpaceRow';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
-import { useSavedSpaces } from '@/hooks/useSavedSpaces';
+import { useSavedSpaces } from '@/hooks/saved/useSavedSpaces';
+import { useOpenSpace } from '@/hooks/spaces/useOpenSpace';
 import { usePlan } from '@/store/search.store';
 import { spacing } from '@/theme';
 

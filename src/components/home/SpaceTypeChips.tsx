@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SPACE_TYPE_ICONS, SPACE_TYPES } from '@/components/spaces/spaceAttributes';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useBrowseSpaces } from '@/hooks/useBrowseSpaces';
-import { getSpaceTypeLabel } from '@/utils/spaceLabels';
+import { useBrowseSpaces } from '@/hooks/search/useBrowseSpaces';
+import { getSpaceTypeLabel } from '@/utils/spaces/spaceLabels';
 
 export function SpaceTypeChips(): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/app/ErrorState';
 import { EmptyCityState } from '@/components/results/EmptyCityState';
 import { NoResultsState } from '@/components/results/NoResultsState';
-import { useBrowseSpaces } from '@/hooks/useBrowseSpaces';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
-import { usePriceContext } from '@/hooks/usePriceContext';
-import { useTopRatedSpaces } from '@/hooks/useSpaceSearch';
+import { useBrowseSpaces } from '@/hooks/search/useBrowseSpaces';
+import { usePriceContext } from '@/hooks/search/usePriceContext';
+import { useTopRatedSpaces } from '@/hooks/search/useSpaceSearch';
+import { useOpenSpace } from '@/hooks/spaces/useOpenSpace';
 import { useSelectedCity } from '@/store/search.store';
 
 import { HomeSection } from './HomeSection';

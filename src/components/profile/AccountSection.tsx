@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { usePasskeys } from '@/hooks/usePasskeys';
+import { useNotificationPermission } from '@/hooks/notification/useNotificationPermission';
+import { usePasskeys } from '@/hooks/profile/usePasskeys';
 import { formatPhoneNumber } from '@/utils/phone';
 
 export function AccountSection({ user }: { user: Schema<'User'> }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRemoveIdentity } from '@/hooks/useIdentities';
+import { useRemoveIdentity } from '@/hooks/profile/useIdentities';
 import { formatPhoneNumber } from '@/utils/phone';
 
 import { RemoveButton } from './RemoveButton';

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { useAddPasskey, usePasskeys } from '@/hooks/usePasskeys';
+import { useAddPasskey, usePasskeys } from '@/hooks/profile/usePasskeys';
 import { usePlatformServices } from '@/platform';
 import { spacing } from '@/theme';
 

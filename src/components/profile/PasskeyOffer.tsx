@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useAddPasskey, usePasskeys } from '@/hooks/usePasskeys';
+import { useAddPasskey, usePasskeys } from '@/hooks/profile/usePasskeys';
 import { usePlatformServices } from '@/platform';
 import { declinePasskeyOffer, usePasskeyOfferStore } from '@/store/passkeyOffer.store';
 import { useCurrentUser } from '@/store/session.store';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRemovePasskey } from '@/hooks/usePasskeys';
+import { useRemovePasskey } from '@/hooks/profile/usePasskeys';
 import { formatDateInIndia } from '@/utils/date';
 
 import { RemoveButton } from './RemoveButton';

@@ -12,10 +12,14 @@ import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
-import { useUpdateProfile } from '@/hooks/useProfile';
+import { useUpdateProfile } from '@/hooks/profile/useProfile';
 import { showToast } from '@/store/toast.store';
+import {
+  buildProfileFormValues,
+  createProfileSchema,
+  type ProfileFormValues,
+} from '@/utils/account/profileSchema';
 import { triggerLightHaptic } from '@/utils/haptics';
-import { buildProfileFormValues, createProfileSchema, type ProfileFormValues } from '@/utils/profileSchema';
 
 const NEXT_FIELD_PROPS: TextInputProps = {
   enterKeyHint: 'next',

@@ -7,11 +7,11 @@ import { PLANS } from '@/components/spaces/spaceAttributes';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { useCities } from '@/hooks/useCities';
-import { useUpdateProfile } from '@/hooks/useProfile';
+import { useCities } from '@/hooks/cities/useCities';
+import { useUpdateProfile } from '@/hooks/profile/useProfile';
 import { selectPlan } from '@/store/search.store';
 import { showErrorToast } from '@/store/toast.store';
-import { getPlanLabel } from '@/utils/spaceLabels';
+import { getPlanLabel } from '@/utils/spaces/spaceLabels';
 
 export function SearchDefaultsSection({ user }: { user: Schema<'User'> }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useSignOut } from '@/hooks/useEndSession';
+import { useSignOut } from '@/hooks/auth/useEndSession';
 
 export function SessionSection(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useLocalities } from '@/hooks/useCities';
+import { useLocalities } from '@/hooks/cities/useCities';
 import { selectPlan, usePlan, useSelectedCity } from '@/store/search.store';
 
 /** For an unfiltered search without results: the city has no spaces, or none for the selected plan. */

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Chip } from '@/components/ui/Chip';
 import { Typography } from '@/components/ui/Typography';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import type { MapResults } from '@/hooks/useSpaceSearch';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import type { MapResults } from '@/hooks/search/useSpaceSearch';
 import { colors, radii, spacing } from '@/theme';
 
 interface MapStatusProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useLocateDevice } from '@/hooks/useLocateDevice';
+import { useLocateDevice } from '@/hooks/cities/useLocateDevice';
 import type { Coordinates } from '@/platform';
 
 interface MyLocationButtonProps {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useLocalities } from '@/hooks/useCities';
+import { useLocalities } from '@/hooks/cities/useCities';
 import { replaceFilters, updateFilters, useFilters, usePlan, useSelectedCity } from '@/store/search.store';
 import { formatInr } from '@/utils/currency';
-import { listFilterChips } from '@/utils/filterChips';
-import { CLEARED_FILTER_VALUES, DEFAULT_FILTERS } from '@/utils/searchFilters';
-import { formatSpaceCount } from '@/utils/spaceLabels';
+import { listFilterChips } from '@/utils/search/filterChips';
+import { CLEARED_FILTER_VALUES, DEFAULT_FILTERS } from '@/utils/search/searchFilters';
+import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
 import { joinLabels } from '@/utils/text';
 
 import { EmptyCityState } from './EmptyCityState';

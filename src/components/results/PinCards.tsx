@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { SpaceRow } from '@/components/spaces/SpaceRow';
-import { useOpenSpace } from '@/hooks/useOpenSpace';
+import { useOpenSpace } from '@/hooks/spaces/useOpenSpace';
 import { spacing } from '@/theme';
 
 interface PinCardsProps {

@@ -7,8 +7,8 @@ import { i18n } from '@/i18n';
 import type { MapPin } from '@/platform';
 import { colors, radii, shadows, spacing } from '@/theme';
 import { formatInrShort } from '@/utils/currency';
-import type { PinCluster } from '@/utils/pinClusters';
-import { getDisplayedPriceInr } from '@/utils/priceLabels';
+import type { PinCluster } from '@/utils/search/pinClusters';
+import { getDisplayedPriceInr } from '@/utils/spaces/priceLabels';
 
 interface PricePinProps {
   price: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapResults } from '@/hooks/useSpaceSearch';
+import type { MapResults } from '@/hooks/search/useSpaceSearch';
 import {
   calculateBounds,
   calculateCenter,
@@ -16,7 +16,7 @@ import {
 } from '@/platform';
 import { showToast } from '@/store/toast.store';
 import { spacing } from '@/theme';
-import { clusterPins } from '@/utils/pinClusters';
+import { clusterPins } from '@/utils/search/pinClusters';
 
 import { MapStatus } from './MapStatus';
 import { MyLocationButton } from './MyLocationButton';

@@ -11,7 +11,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RemovableChip } from '@/components/ui/RemovableChip';
 import { selectSort, updateFilters, useFilters, useSearchStore } from '@/store/search.store';
 import { spacing } from '@/theme';
-import { listFilterChips } from '@/utils/filterChips';
+import { listFilterChips } from '@/utils/search/filterChips';
 
 const SORTS: Schema<'SearchSort'>[] = ['relevance', 'price', 'rating', 'distance'];
 

@@ -15,14 +15,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Photo } from '@/components/ui/Photo';
 import { TextField } from '@/components/ui/TextField';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { useCreateReview } from '@/hooks/useReviews';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { useCreateReview } from '@/hooks/spaces/useReviews';
 import { showToast } from '@/store/toast.store';
 import { radii, spacing } from '@/theme';
 import { triggerLightHaptic } from '@/utils/haptics';
-import { MAX_REVIEW_LENGTH, reviewSchema } from '@/utils/reviewSchema';
-import { formatTypeAndLocality } from '@/utils/spaceLabels';
+import { MAX_REVIEW_LENGTH, reviewSchema } from '@/utils/spaces/reviewSchema';
+import { formatTypeAndLocality } from '@/utils/spaces/spaceLabels';
 
 import { RatingInput } from './RatingInput';
 

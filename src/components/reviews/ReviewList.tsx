@@ -7,10 +7,10 @@ import { ErrorState } from '@/components/app/ErrorState';
 import { PagingFooter } from '@/components/app/PagingFooter';
 import { BottomInset } from '@/components/ui/BottomInset';
 import { Notice } from '@/components/ui/Notice';
-import { invalidateSpace } from '@/hooks/spaceKeys';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useReviews } from '@/hooks/useReviews';
-import { useSpace } from '@/hooks/useSpace';
+import { invalidateSpace } from '@/hooks/spaces/spaceKeys';
+import { useReviews } from '@/hooks/spaces/useReviews';
+import { useSpace } from '@/hooks/spaces/useSpace';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { loadNextPage } from '@/query/pagination';
 import { spacing } from '@/theme';
 

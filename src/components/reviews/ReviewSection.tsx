@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import type { InlineButtonProps } from '@/components/ui/InlineButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { useReviews } from '@/hooks/useReviews';
+import { useReviews } from '@/hooks/spaces/useReviews';
 import { spacing } from '@/theme';
 
 import { RatingSummary } from './RatingSummary';

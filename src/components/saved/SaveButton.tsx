@@ -4,9 +4,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
-import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { useIsSpaceSaved } from '@/hooks/useSavedSpaces';
-import { useSetSpaceSaved } from '@/hooks/useSetSpaceSaved';
+import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { useIsSpaceSaved } from '@/hooks/saved/useSavedSpaces';
+import { useSetSpaceSaved } from '@/hooks/saved/useSetSpaceSaved';
 import { showToast } from '@/store/toast.store';
 import { triggerLightHaptic } from '@/utils/haptics';
 

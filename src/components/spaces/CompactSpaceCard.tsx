@@ -10,7 +10,7 @@ import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import { formatTypeAndLocality } from '@/utils/spaceLabels';
+import { formatTypeAndLocality } from '@/utils/spaces/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
 import { formatInr } from '@/utils/currency';
-import { getDisplayedPriceInr, getGstLabel, getPeriodLabel, type PricedOption } from '@/utils/priceLabels';
+import {
+  getDisplayedPriceInr,
+  getGstLabel,
+  getPeriodLabel,
+  type PricedOption,
+} from '@/utils/spaces/priceLabels';
 
 interface OptionPriceProps {
   option: PricedOption;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '@/api/types';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { getPlanLabel } from '@/utils/spaceLabels';
+import { getPlanLabel } from '@/utils/spaces/spaceLabels';
 
 import { PLANS } from './spaceAttributes';
 

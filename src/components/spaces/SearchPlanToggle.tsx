@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '@/api/types';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { selectPlan, usePlan } from '@/store/search.store';
 import { showToast } from '@/store/toast.store';
 

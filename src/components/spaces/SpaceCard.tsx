@@ -10,9 +10,9 @@ import { PressableCard } from '@/components/ui/PressableCard';
 import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { radii, sizes, spacing } from '@/theme';
-import { formatDistance, getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaceLabels';
+import { formatDistance, getAmenityLabel, getSpaceTypeLabel } from '@/utils/spaces/spaceLabels';
 import { joinLabels } from '@/utils/text';
 
 import type { SpaceCardProps } from './spaceCardProps';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
-import { describePriceBasis } from '@/utils/priceLabels';
+import { describePriceBasis } from '@/utils/spaces/priceLabels';
 
 import { OptionPrice } from './OptionPrice';
 

@@ -9,7 +9,7 @@ import { RatingLabel } from '@/components/ui/RatingLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { opacities, radii, spacing } from '@/theme';
-import { formatDistance, formatTypeAndLocality } from '@/utils/spaceLabels';
+import { formatDistance, formatTypeAndLocality } from '@/utils/spaces/spaceLabels';
 
 import type { SpaceCardProps } from './spaceCardProps';
 import { SpacePrice } from './SpacePrice';

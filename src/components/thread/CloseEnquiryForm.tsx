@@ -6,8 +6,8 @@ import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
-import { useCloseEnquiry } from '@/hooks/useEnquiry';
-import { getCounterpartName } from '@/utils/enquiryLabels';
+import { useCloseEnquiry } from '@/hooks/enquiries/useEnquiry';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 
 const MAX_REASON_LENGTH = 500;
 

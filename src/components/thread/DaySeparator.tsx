@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import { useToday } from '@/hooks/useAppFocus';
+import { useToday } from '@/hooks/app/useAppFocus';
 import { spacing } from '@/theme';
 import { addToCalendarDate, formatCalendarDate, parseCalendarDate } from '@/utils/date';
 

@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { showToast } from '@/store/toast.store';
-import { getCounterpartName } from '@/utils/enquiryLabels';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 import { formatPhoneNumber } from '@/utils/phone';
 
 import { CloseEnquiryForm } from './CloseEnquiryForm';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useSendMessage } from '@/hooks/useSendMessage';
+import { useSendMessage } from '@/hooks/thread/useSendMessage';
 import { addPendingMessage, removePendingMessage, type PendingMessage } from '@/store/pendingMessage.store';
 import { showToast } from '@/store/toast.store';
 import { spacing } from '@/theme';

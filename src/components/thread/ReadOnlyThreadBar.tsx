@@ -7,9 +7,9 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
-import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
+import { useOpenSimilarSpaces } from '@/hooks/search/useOpenSimilarSpaces';
 import { useDraft } from '@/store/draft.store';
-import { getCounterpartName } from '@/utils/enquiryLabels';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 
 function getReadOnlyReason(
   enquiry: Schema<'Enquiry'>,

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
 import type { Schema } from '@/api/types';
-import type { ThreadRow } from '@/utils/threadRows';
+import type { ThreadRow } from '@/utils/enquiries/threadRows';
 
 import { OperatorThreadHeader } from './OperatorThreadHeader';
 import { ReadOnlyThreadBar } from './ReadOnlyThreadBar';

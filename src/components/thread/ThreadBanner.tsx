@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import type { InlineButtonProps } from '@/components/ui/InlineButton';
 import { Notice } from '@/components/ui/Notice';
-import { useDismissReply } from '@/hooks/useEnquiry';
-import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
+import { useDismissReply } from '@/hooks/enquiries/useEnquiry';
+import { useOpenSimilarSpaces } from '@/hooks/search/useOpenSimilarSpaces';
 import { showErrorToast } from '@/store/toast.store';
-import { formatReplyDue } from '@/utils/enquiryLabels';
+import { formatReplyDue } from '@/utils/enquiries/enquiryLabels';
 
 const REPLY_TONES = {
   seeker: { due: 'brand', overdue: 'warning' },

@@ -6,8 +6,8 @@ import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Composer } from '@/components/ui/Composer';
 import { Typography } from '@/components/ui/Typography';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useSendMessage } from '@/hooks/useSendMessage';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
+import { useSendMessage } from '@/hooks/thread/useSendMessage';
 import { appendToDraft, setDraft, useDraft } from '@/store/draft.store';
 
 import { QuickReplies } from './QuickReplies';

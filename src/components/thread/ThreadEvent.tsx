@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
 import { radii, spacing, tones, type Tone } from '@/theme';
 import { formatTime } from '@/utils/date';
-import { getCounterpartName } from '@/utils/enquiryLabels';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 import { joinLabels } from '@/utils/text';
 
 const EVENT_TONES: Record<Schema<'EnquiryMessage'>['kind'], Tone> = {

@@ -2,12 +2,12 @@ import { useState, type ReactElement, type RefObject } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
-import { useMarkThreadRead } from '@/hooks/useMarkThreadRead';
-import { useMessages } from '@/hooks/useMessages';
-import { useOlderMessages } from '@/hooks/useOlderMessages';
-import { useThreadRows } from '@/hooks/useThreadRows';
+import { useMarkThreadRead } from '@/hooks/thread/useMarkThreadRead';
+import { useMessages } from '@/hooks/thread/useMessages';
+import { useOlderMessages } from '@/hooks/thread/useOlderMessages';
+import { useThreadRows } from '@/hooks/thread/useThreadRows';
 import { spacing } from '@/theme';
-import type { ThreadRow } from '@/utils/threadRows';
+import type { ThreadRow } from '@/utils/enquiries/threadRows';
 
 import { ThreadRowView } from './ThreadRowView';
 import { ThreadStart } from './ThreadStart';

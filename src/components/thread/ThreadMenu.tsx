@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
-import { useOpenSimilarSpaces } from '@/hooks/useOpenSimilarSpaces';
+import { useOpenSimilarSpaces } from '@/hooks/search/useOpenSimilarSpaces';
 import { spacing } from '@/theme';
 
 interface ThreadMenuProps {

@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { Divider } from '@/components/ui/Divider';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
-import type { ThreadRow } from '@/utils/threadRows';
+import type { ThreadRow } from '@/utils/enquiries/threadRows';
 
 import { DaySeparator } from './DaySeparator';
 import { PendingThreadMessage } from './PendingThreadMessage';

@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import type { Schema } from '@/api/types';
 import { RetryNotice } from '@/components/app/RetryNotice';
 import { ChatBubble } from '@/components/ui/ChatBubble';
-import type { MessagesQuery } from '@/hooks/useMessages';
+import type { MessagesQuery } from '@/hooks/thread/useMessages';
 import { spacing } from '@/theme';
 
 import { MessageSkeletons } from './MessageSkeletons';

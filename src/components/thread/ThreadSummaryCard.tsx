@@ -12,7 +12,7 @@ import { Typography } from '@/components/ui/Typography';
 import { radii, spacing } from '@/theme';
 import { formatInr } from '@/utils/currency';
 import { formatCalendarDate } from '@/utils/date';
-import { formatDuration, formatRequest } from '@/utils/enquiryLabels';
+import { formatDuration, formatRequest } from '@/utils/enquiries/enquiryLabels';
 import { preventLineBreaks } from '@/utils/text';
 
 export function ThreadSummaryCard({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+import { useErrorAnnouncement } from '@/hooks/ui/useErrorAnnouncement';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+import { useErrorAnnouncement } from '@/hooks/ui/useErrorAnnouncement';
 import { radii, spacing, tones, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { resolvePhotoUrl } from '@/api/client';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { colors, durationsMs } from '@/theme';
 
 import { Icon } from './Icon';

@@ -7,7 +7,7 @@ import { IdentifierForm } from '@/components/auth/IdentifierForm';
 import { PasskeySignIn } from '@/components/auth/PasskeySignIn';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
-import { useCodeSignIn } from '@/hooks/useSignIn';
+import { useCodeSignIn } from '@/hooks/auth/useSignIn';
 import type { RootScreenProps } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform';
 

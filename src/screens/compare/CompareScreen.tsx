@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MAX_COMPARE_COUNT, MIN_COMPARE_COUNT, useCompareEntries } from '@/store/compare.store';
 import { useTeamSize } from '@/store/search.store';
-import { formatSpaceCountForTeam } from '@/utils/spaceLabels';
+import { formatSpaceCountForTeam } from '@/utils/spaces/spaceLabels';
 
 export function CompareScreen({ navigation }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();

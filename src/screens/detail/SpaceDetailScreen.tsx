@@ -8,7 +8,7 @@ import { SpaceDetailView } from '@/components/detail/SpaceDetailView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCachedSpaceSummary, useSpace } from '@/hooks/useSpace';
+import { useCachedSpaceSummary, useSpace } from '@/hooks/spaces/useSpace';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function SpaceDetailScreen({ route, navigation }: RootScreenProps<'SpaceDetail'>): ReactElement {

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useLocateCity } from '@/hooks/useLocateCity';
+import { useLocateCity } from '@/hooks/cities/useLocateCity';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectCity, useSearchStore } from '@/store/search.store';
 

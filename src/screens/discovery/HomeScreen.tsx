@@ -9,7 +9,7 @@ import { SpaceTypeChips } from '@/components/home/SpaceTypeChips';
 import { TopRatedSection } from '@/components/home/TopRatedSection';
 import { PasskeyOffer } from '@/components/profile/PasskeyOffer';
 import { Screen } from '@/components/ui/Screen';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { refetchActiveQueries } from '@/query/queryClient';
 import { colors, spacing } from '@/theme';
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
-import { useLocateCity } from '@/hooks/useLocateCity';
+import { useLocateCity } from '@/hooks/cities/useLocateCity';
 import { selectCity } from '@/store/search.store';
 import { colors, spacing } from '@/theme';
 

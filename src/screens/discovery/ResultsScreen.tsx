@@ -8,12 +8,12 @@ import { SearchToolbar } from '@/components/results/SearchToolbar';
 import { SearchPlanToggle } from '@/components/spaces/SearchPlanToggle';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useMapResults, useSearchResults } from '@/hooks/useSpaceSearch';
+import { useMapResults, useSearchResults } from '@/hooks/search/useSpaceSearch';
 import type { RootScreenProps } from '@/navigation/routes';
 import { calculateBounds, usePlatformServices, type MapBounds } from '@/platform';
 import { updateFilters, useSearchStore, useSelectedCity } from '@/store/search.store';
-import { CLEARED_FILTER_VALUES } from '@/utils/searchFilters';
-import { formatSpaceCountForTeam } from '@/utils/spaceLabels';
+import { CLEARED_FILTER_VALUES } from '@/utils/search/searchFilters';
+import { formatSpaceCountForTeam } from '@/utils/spaces/spaceLabels';
 
 export function ResultsScreen({ navigation }: RootScreenProps<'Results'>): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { EnquiryRoleSwitch } from '@/components/enquiries/EnquiryRoleSwitch';
 import { FilteredEnquiryList } from '@/components/enquiries/FilteredEnquiryList';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
-import { useInitialNotificationRequest } from '@/hooks/useInitialNotificationRequest';
+import { useInitialNotificationRequest } from '@/hooks/notification/useInitialNotificationRequest';
 import type { TabParamList } from '@/navigation/routes';
 import { useCurrentUser } from '@/store/session.store';
 

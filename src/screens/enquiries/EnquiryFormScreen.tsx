@@ -8,14 +8,14 @@ import { EnquiryFormSkeleton } from '@/components/enquiries/EnquiryFormSkeleton'
 import { Photo } from '@/components/ui/Photo';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useEnquiry } from '@/hooks/useEnquiry';
-import { useSpace } from '@/hooks/useSpace';
-import { useUnsentText } from '@/hooks/useUnsentText';
+import { useEnquiry } from '@/hooks/enquiries/useEnquiry';
+import { useSpace } from '@/hooks/spaces/useSpace';
+import { useUnsentText } from '@/hooks/thread/useUnsentText';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import { useTeamSize } from '@/store/search.store';
 import { useCurrentUser } from '@/store/session.store';
 import { radii, sizes } from '@/theme';
-import { buildInitialValues } from '@/utils/enquiryPrefill';
+import { buildInitialValues } from '@/utils/enquiries/enquiryPrefill';
 import { joinLabels } from '@/utils/text';
 
 function EnquiryFormContent({

@@ -9,11 +9,11 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
-import { useEnquiry } from '@/hooks/useEnquiry';
-import { useOpenMyEnquiries } from '@/hooks/useOpenMyEnquiries';
+import { useEnquiry } from '@/hooks/enquiries/useEnquiry';
+import { useOpenMyEnquiries } from '@/hooks/enquiries/useOpenMyEnquiries';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { describeReplyTime } from '@/utils/replyTime';
+import { describeReplyTime } from '@/utils/spaces/replyTime';
 
 export function EnquirySentScreen({ navigation, route }: RootScreenProps<'EnquirySent'>): ReactElement {
   const { t } = useTranslation();

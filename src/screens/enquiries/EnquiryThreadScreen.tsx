@@ -7,7 +7,7 @@ import { Thread } from '@/components/thread/Thread';
 import { ThreadFallback } from '@/components/thread/ThreadFallback';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useEnquiry } from '@/hooks/useEnquiry';
+import { useEnquiry } from '@/hooks/enquiries/useEnquiry';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useIsSignedIn } from '@/store/session.store';
 

@@ -5,7 +5,7 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 import { CodeVerification } from '@/components/auth/CodeVerification';
 import { IdentifierForm } from '@/components/auth/IdentifierForm';
 import { Typography } from '@/components/ui/Typography';
-import { useAddIdentity } from '@/hooks/useIdentities';
+import { useAddIdentity } from '@/hooks/profile/useIdentities';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function AddIdentityScreen({ route, navigation }: RootScreenProps<'AddIdentity'>): ReactElement {

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { ErrorNotice } from '@/components/app/ErrorNotice';
 import { CityPicker } from '@/components/cities/CityPicker';
 import { AccountLayout } from '@/components/profile/AccountLayout';
-import { useUpdateProfile } from '@/hooks/useProfile';
+import { useUpdateProfile } from '@/hooks/profile/useProfile';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectCity } from '@/store/search.store';
 import { useCurrentUser } from '@/store/session.store';

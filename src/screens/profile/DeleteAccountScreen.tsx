@@ -10,7 +10,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useDeleteAccount } from '@/hooks/useEndSession';
+import { useDeleteAccount } from '@/hooks/auth/useEndSession';
 import { useCurrentUser } from '@/store/session.store';
 
 interface DeletionOutcomeRowProps {

@@ -13,8 +13,8 @@ import { SettingsScrollView } from '@/components/profile/SettingsScrollView';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
-import { invalidateCurrentUser } from '@/hooks/useProfile';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { invalidateCurrentUser } from '@/hooks/profile/useProfile';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useCurrentUser } from '@/store/session.store';
 
 export function ProfileScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { useSpace } from '@/hooks/useSpace';
+import { useSpace } from '@/hooks/spaces/useSpace';
 import type { RootScreenProps } from '@/navigation/routes';
 import { radii, spacing } from '@/theme';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useSpace } from '@/hooks/useSpace';
+import { useSpace } from '@/hooks/spaces/useSpace';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function ReviewsScreen({ route, navigation }: RootScreenProps<'Reviews'>): ReactElement {

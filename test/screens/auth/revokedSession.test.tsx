@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { invalidateCurrentUser } from '@/hooks/useProfile';
-import { savedKeys } from '@/hooks/useSavedSpaces';
+import { invalidateCurrentUser } from '@/hooks/profile/useProfile';
+import { savedKeys } from '@/hooks/saved/useSavedSpaces';
 import { navigationRef } from '@/navigation/navigationRef';
 import { queryClient } from '@/query/queryClient';
 import { useSessionStore } from '@/store/session.store';

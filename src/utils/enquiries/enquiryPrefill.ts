@@ -1,0 +1,47 @@
+import type { Schema } from '@/api/types';
+import { addToCalendarDate, getTodayInIndia } from '@/utils/date';
+import { formatPhoneNumber } from '@/utils/phone';
+import { findPlanOption } from '@/utils/spaces/planOptions';
+
+import type { EnquiryFormValues } from './enquirySchema';
+
+interface PrefillSources {
+  space: Schema<'SpaceDetail'>;
+  user: Schema<'User'> | null;
+  searchTeamSize: number;
+  planOptionId?: string;
+  previousEnquiry?: Schema<'Enquiry'>;
+  /** What the user typed in the thread of `previousEnquiry` and could not send. */
+  unsentText?: string;
+}
+
+/** A previous enquiry takes precedence over the search and the profile, wherever it is still valid. */
+export function buildInitialValues(sources: PrefillSources): EnquiryFormValues {
+  const { space, user, searchTeamSize, planOptionId, previousEnquiry, unsentText = '' } = sources;
+  const today = getTodayInIndia();
+  const option =
+    findPlanOption(space, previousEnquiry?.planOptionId ?? planOptionId) ??
+    findPlanOption(space, space.matchedOption?.planOptionId) ??
+    space.planOptions[0];
+
+  const defaults: EnquiryFormValues = {
+    plan: option?.plan ?? 'monthly',
+    planOptionId: option?.id ?? '',
+    teamSize: searchTeamSize,
+    duration: 1,
+    startDate: addToCalendarDate(today, { days: 1 }),
+    message: '',
+    contactName: user?.name ?? '',
+    contactPhone: formatPhoneNumber(previousEnquiry?.contactPhone ?? user?.phone ?? ''),
+  };
+  if (!previousEnquiry) return defaults;
+
+  return {
+    ...defaults,
+    teamSize: previousEnquiry.teamSize,
+    duration: previousEnquiry.plan === defaults.plan ? previousEnquiry.duration : defaults.duration,
+    startDate: previousEnquiry.startDate >= today ? previousEnquiry.startDate : defaults.startDate,
+    message: `${previousEnquiry.message}\n\n${unsentText}`.trim(),
+    contactName: previousEnquiry.contactName,
+  };
+}
