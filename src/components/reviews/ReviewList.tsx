@@ -38,6 +38,7 @@ export function ReviewList({ spaceId }: { spaceId: string }): ReactElement {
   return (
     <FlashList
       testID="review-list"
+      tabIndex={0}
       data={reviewsQuery.data}
       keyExtractor={(review) => review.id}
       renderItem={({ item }) => (

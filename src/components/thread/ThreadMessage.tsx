@@ -11,18 +11,29 @@ import { formatTime } from '@/utils/date';
 
 interface ThreadMessageProps {
   message: Schema<'EnquiryMessage'>;
+  counterpartName: string;
   isOwn: boolean;
   isSeen: boolean;
   showsTime: boolean;
 }
 
-export function ThreadMessage({ message, isOwn, isSeen, showsTime }: ThreadMessageProps): ReactElement {
+export function ThreadMessage({
+  message,
+  counterpartName,
+  isOwn,
+  isSeen,
+  showsTime,
+}: ThreadMessageProps): ReactElement {
   const { t } = useTranslation();
   const time = formatTime(message.createdAt);
 
   return (
     <View testID="thread-message" style={styles.message}>
-      <ChatBubble text={message.body} direction={isOwn ? 'outgoing' : 'incoming'} />
+      <ChatBubble
+        text={message.body}
+        direction={isOwn ? 'outgoing' : 'incoming'}
+        counterpartName={counterpartName}
+      />
       {showsTime && (
         <View style={[styles.footer, isOwn && styles.ownFooter]}>
           <Typography variant="caption" color="textSecondary">

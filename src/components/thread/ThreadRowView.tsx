@@ -6,6 +6,7 @@ import type { Schema } from '@/api/types';
 import { Divider } from '@/components/ui/Divider';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 import type { ThreadRow } from '@/utils/enquiries/threadRows';
 
 import { DaySeparator } from './DaySeparator';
@@ -38,6 +39,7 @@ export function ThreadRowView({ row, enquiry }: ThreadRowViewProps): ReactElemen
       return (
         <ThreadMessage
           message={row.message}
+          counterpartName={getCounterpartName(enquiry)}
           isOwn={row.isOwn}
           isSeen={row.isSeen}
           showsTime={row.showsTime}

@@ -8,6 +8,7 @@ import { RetryNotice } from '@/components/app/RetryNotice';
 import { ChatBubble } from '@/components/ui/ChatBubble';
 import type { MessagesQuery } from '@/hooks/thread/useMessages';
 import { spacing } from '@/theme';
+import { getCounterpartName } from '@/utils/enquiries/enquiryLabels';
 
 import { MessageSkeletons } from './MessageSkeletons';
 import { ThreadSummaryCard } from './ThreadSummaryCard';
@@ -41,6 +42,7 @@ export function ThreadStart({ enquiry, messagesQuery }: ThreadStartProps): React
         <ChatBubble
           text={lastMessage.body}
           direction={lastMessage.senderRole === viewerRole ? 'outgoing' : 'incoming'}
+          counterpartName={getCounterpartName(enquiry)}
         />
       )}
     </View>

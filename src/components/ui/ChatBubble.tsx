@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
@@ -8,13 +9,31 @@ import { Typography } from './Typography';
 interface ChatBubbleProps {
   text: string;
   direction: 'incoming' | 'outgoing';
+  /** Read by screen readers before an incoming `text`. */
+  counterpartName?: string;
   /** Mutes an outgoing bubble that the server has not confirmed. */
   isPending?: boolean;
 }
 
-export function ChatBubble({ text, direction, isPending = false }: ChatBubbleProps): ReactElement {
+export function ChatBubble({
+  text,
+  direction,
+  counterpartName = '',
+  isPending = false,
+}: ChatBubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const label =
+    direction === 'outgoing'
+      ? t('common.ownMessage', { body: text })
+      : t('common.counterpartMessage', { name: counterpartName, body: text });
+
   return (
-    <View style={[styles.bubble, styles[direction], isPending && styles.pending]}>
+    <View
+      accessible={!isPending}
+      role="group"
+      aria-label={label}
+      style={[styles.bubble, styles[direction], isPending && styles.pending]}
+    >
       {/* On Android selectable text consumes taps, which a pending bubble's retry control needs. */}
       <Typography color={direction === 'outgoing' ? 'textOnPrimary' : 'text'} selectable={!isPending}>
         {text}

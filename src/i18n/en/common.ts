@@ -18,6 +18,8 @@ export const common = {
   remove: 'Remove {{label}}',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
+  ownMessage: 'You: {{body}}',
+  counterpartMessage: '{{name}}: {{body}}',
   characterCount: '{{length, number}} / {{limit, number}}',
   maximumValue: 'The maximum is {{max, number}}',
   tooLong: 'Keep it to {{limit, number}} characters. You have {{length, number}}.',

@@ -94,7 +94,6 @@ export const enquiry = {
     spaceFilterWithValue: 'Filter by space, {{spaceName}}',
     spaceSearch: 'Search by name or area',
     noMatchingSpace: 'None of your spaces match. Try another name or area.',
-    ownMessage: 'You: {{body}}',
     failedMessage: 'Your message wasn’t sent',
     noMessage: 'Enquired about {{option}}',
     expired: 'No reply in 14 days. See similar spaces',

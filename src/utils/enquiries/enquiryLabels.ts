@@ -58,7 +58,7 @@ function formatLastMessage({ lastMessage, viewerRole, planOption }: Enquiry): st
   if (lastMessage.body === '') return i18n.t('thread.erasedMessage');
 
   const body = lastMessage.body.replace(/\s+/g, ' ');
-  return lastMessage.senderRole === viewerRole ? i18n.t('enquiry.list.ownMessage', { body }) : body;
+  return lastMessage.senderRole === viewerRole ? i18n.t('common.ownMessage', { body }) : body;
 }
 
 /** The last line of a list row: what a seeker can expect or do next, or else the last message. */
