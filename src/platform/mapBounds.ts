@@ -1,7 +1,7 @@
 import type { Coordinates } from './location';
 import type { MapBounds } from './map';
 
-const MARGIN_RATIO = 0.2;
+const MARGIN_RATIO = 0.3;
 // About 550 m, so that a single position shows its neighbourhood.
 const MIN_MARGIN_DEGREES = 0.005;
 

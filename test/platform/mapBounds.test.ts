@@ -1,13 +1,13 @@
 import { calculateBounds } from '@/platform';
 
 describe('calculateBounds', () => {
-  it('adds a margin of a fifth of each span', () => {
+  it('adds a margin of 30% of each span', () => {
     const bounds = calculateBounds([
       { lat: 15, lon: 70 },
       { lat: 10, lon: 80 },
     ]);
 
-    expect(bounds).toEqual({ south: 9, west: 68, north: 16, east: 82 });
+    expect(bounds).toEqual({ south: 8.5, west: 67, north: 16.5, east: 83 });
   });
 
   it('applies the minimum margin to a single position', () => {

@@ -37,6 +37,7 @@ export function IdentifierForm({ step, autoFocus }: IdentifierFormProps): ReactE
           // iOS keeps the open keyboard's type until its input is replaced.
           key={kind}
           label={t(`auth.${kind}.label`)}
+          placeholder={t(`common.placeholders.${kind}`)}
           value={step.text}
           error={step.isInvalid ? t(`auth.${kind}.invalid`) : undefined}
           autoFocus={autoFocus}

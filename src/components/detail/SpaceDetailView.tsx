@@ -48,6 +48,7 @@ export function SpaceDetailView({ space, detailQuery }: SpaceDetailViewProps): R
     <Screen
       edges={hasBanner ? ['top'] : []}
       topColor="surface"
+      hasBannerGap={false}
       statusBarStyle={hasBanner || isHeaderSolid ? 'dark' : 'light'}
     >
       <DetailHeader space={space} isSolid={isHeaderSolid} topInset={topInset} />

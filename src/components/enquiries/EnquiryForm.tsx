@@ -112,6 +112,7 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
           ref={nameInputRef}
           form={form}
           name="contactName"
+          placeholder={t('common.placeholders.name')}
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="next"
@@ -122,6 +123,7 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
           ref={phoneInputRef}
           form={form}
           name="contactPhone"
+          placeholder={t('common.placeholders.phone')}
           autoComplete="tel"
           inputMode="tel"
         />

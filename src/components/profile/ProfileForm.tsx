@@ -74,6 +74,7 @@ export function ProfileForm({ user }: { user: Schema<'User'> }): ReactElement {
               <TextField
                 {...inputProps}
                 label={t(`profile.edit.${name}`)}
+                placeholder={t(`common.placeholders.${name}`)}
                 value={field.state.value}
                 error={field.state.meta.errors[0]?.message}
                 onChangeText={field.handleChange}

@@ -32,6 +32,7 @@ export function CloseEnquiryForm({ enquiry, onFinish }: CloseEnquiryFormProps): 
       </Typography>
       <TextField
         label={t('thread.close.reason')}
+        placeholder={t(`thread.close.reasonPlaceholder.${enquiry.viewerRole}`)}
         value={reason}
         onChangeText={setReason}
         multiline

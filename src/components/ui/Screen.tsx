@@ -17,6 +17,8 @@ interface ScreenProps {
   statusBarStyle?: 'light' | 'dark';
   /** Safe-area edges to pad. Without `top`, content starts under the status bar and no banner renders. */
   edges?: readonly ('top' | 'bottom')[];
+  /** False for content that starts with a full-width photo. */
+  hasBannerGap?: boolean;
   /** Shrinks the content to the area above the keyboard. Forms use FormScrollView instead. */
   avoidsKeyboard?: boolean;
 }
@@ -27,6 +29,7 @@ export function Screen({
   topColor,
   statusBarStyle,
   edges = ['top'],
+  hasBannerGap = true,
   avoidsKeyboard = false,
 }: ScreenProps): ReactElement {
   const isFocused = useIsFocused();
@@ -44,7 +47,7 @@ export function Screen({
   const contentStyle = [styles.fill, { backgroundColor: colors[background] }];
 
   return (
-    <View style={[styles.fill, insetStyle]}>
+    <View style={[styles.fill, hasBannerGap && styles.bannerGap, insetStyle]}>
       {isFocused && <StatusBar style={statusBarStyle ?? defaultStatusBarStyle} />}
       {edges.includes('top') && banner}
       {avoidsKeyboard ? (
@@ -60,4 +63,5 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  bannerGap: { gap: spacing.sm },
 });

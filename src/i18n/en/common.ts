@@ -20,6 +20,12 @@ export const common = {
   decrease: 'Decrease {{label}}',
   ownMessage: 'You: {{body}}',
   counterpartMessage: '{{name}}: {{body}}',
+  placeholders: {
+    name: 'Your name',
+    company: 'Where you work',
+    phone: '10-digit number',
+    email: 'you@company.in',
+  },
   characterCount: '{{length, number}} / {{limit, number}}',
   maximumValue: 'The maximum is {{max, number}}',
   tooLong: 'Keep it to {{limit, number}} characters. You have {{length, number}}.',
