@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, type ColorName } from '@/theme';
+import { colors, spacing, type ColorName } from '@/theme';
 
 import { ScreenBannerContext } from './ScreenBannerContext';
 

@@ -60,7 +60,7 @@ export const thread = {
       operator: 'We’ll let {{name}} know. You can’t write again unless they reopen it.',
     },
     reason: 'Reason (optional)',
-    reasonPlaceholder: { seeker: 'Found a space, plans changed…', operator: 'Booked in, fully occupied…' },
+    reasonPlaceholder: { seeker: 'Found a space, plans changed…', operator: 'Booking made, no seats left…' },
     cancel: 'Keep it open',
   },
   quickReplies: {
