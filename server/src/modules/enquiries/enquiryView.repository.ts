@@ -13,10 +13,9 @@ import {
 import type { Enquiry, EnquiryListQuery } from './enquiry.schemas.js';
 import type { ThreadAccess } from './participants.js';
 
-type SpaceRow = Omit<Enquiry['space'], 'cardPhotoUrl'> & { coverPhotoUrl: string | null };
-
 export interface EnquiryRow extends Selectable<Enquiries> {
-  space: SpaceRow;
+  /** `cardPhotoUrl` is the first photo, still in its stored size. */
+  space: Enquiry['space'];
   lastMessage: Enquiry['lastMessage'];
   isOverdue: boolean;
   canReviewSpace: boolean;
@@ -26,9 +25,9 @@ const LATEST_ACTIVITY_FIRST = { column: 'lastActivityAt', direction: 'desc', cur
 const LONGEST_WAIT_FIRST = { column: 'awaitingReplySince', direction: 'asc', cursorOperator: '>' } as const;
 
 // Subqueries, because planning the equivalent joins takes longer than running either for one page.
-const space = sql<SpaceRow>`(
+const space = sql<Enquiry['space']>`(
   select json_build_object(
-    'id', id, 'name', name, 'type', type, 'status', status, 'coverPhotoUrl', photos[1],
+    'id', id, 'name', name, 'type', type, 'status', status, 'cardPhotoUrl', photos[1],
     'locality', locality, 'cityId', city_id, 'cityName', (select name from cities where id = city_id),
     'medianReplyHours', median_reply_hours
   )

@@ -28,14 +28,14 @@ export function buildEnquiryView(row: EnquiryRow, viewerId: string, now: Date): 
   const status = getCurrentStatus(row, now);
   const readSequence = row[`${viewerRole}ReadSequence`];
   const replyDueDate = status === 'expired' ? null : row.replyDueDate;
-  const { coverPhotoUrl, ...space } = row.space;
+  const { space } = row;
   return {
     id: row.id,
     viewerRole,
     seekerId: row.seekerId,
     isSeekerDeleted: row.seekerId === null,
     spaceId: row.spaceId,
-    space: { ...space, cardPhotoUrl: coverPhotoUrl && getCardPhotoUrl(coverPhotoUrl) },
+    space: { ...space, cardPhotoUrl: space.cardPhotoUrl && getCardPhotoUrl(space.cardPhotoUrl) },
     planOptionId: row.planOptionId,
     planOption: {
       label: row.optionLabel,
