@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.ts' },
     ...[
       { width: 390, height: 844 },
       { width: 320, height: 693 },
