@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const OPEN_POPOVER_SELECTOR = ':popover-open';
 
 function areVisibleImagesLoaded() {
   return [...document.images].every((image) => {
@@ -14,7 +15,10 @@ function areVisibleImagesLoaded() {
 }
 
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  // axe ignores the top layer, and would measure the text that a popover hides against the popover's colours.
+  if (await page.locator(OPEN_POPOVER_SELECTOR).isVisible()) axe.include(OPEN_POPOVER_SELECTOR);
+  const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);

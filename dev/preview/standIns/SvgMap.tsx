@@ -19,6 +19,8 @@ export function SvgMap({ ref, isInteractive = true, ...props }: MapViewProps): R
   const [bounds, setBounds] = useState(props.initialBounds);
   const [dragStart, setDragStart] = useState<DragStart | null>(null);
   const center = calculateCenter(bounds);
+  // A snippet sits inside a button, which may not contain another.
+  const PinElement = isInteractive ? 'button' : 'span';
   const degreesPerPixel = Math.max(
     (bounds.east - bounds.west) / width,
     (bounds.north - bounds.south) / height,
@@ -90,7 +92,7 @@ export function SvgMap({ ref, isInteractive = true, ...props }: MapViewProps): R
           <StreetPattern {...projectPosition(calculateCenter(props.initialBounds))} />
         </svg>
         {props.pins.map(({ id, label, position, content }) => (
-          <button
+          <PinElement
             key={id}
             aria-label={label}
             aria-pressed={id === props.selectedPinId}
@@ -102,7 +104,7 @@ export function SvgMap({ ref, isInteractive = true, ...props }: MapViewProps): R
             onClick={() => props.onPinPress?.(id)}
           >
             {content}
-          </button>
+          </PinElement>
         ))}
       </div>
     </View>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '@/theme';
 
 export function SettingsScrollView(props: ScrollViewProps): ReactElement {
-  return <ScrollView contentContainerStyle={styles.content} {...props} />;
+  return <ScrollView tabIndex={0} contentContainerStyle={styles.content} {...props} />;
 }
 
 const styles = StyleSheet.create({
