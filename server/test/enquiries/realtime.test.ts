@@ -12,8 +12,10 @@ import {
 } from '../support/enquiries.js';
 import { runAllJobs } from '../support/jobs.js';
 import { connectSocket } from '../support/sockets.js';
-import { clock } from '../support/testServer.js';
+import { clock, pool } from '../support/testServer.js';
 import { createTestUser } from '../support/users.js';
+
+const LISTEN_CONNECTION_COUNT = 1;
 
 async function expireEnquiries() {
   clock.advanceTime({ days: 14 });
@@ -26,12 +28,20 @@ async function createAwaitingReplyFixture() {
   return fixture;
 }
 
+/** An event is delivered after its NOTIFY statement, which can finish later than the HTTP response. */
+async function waitForPendingEvents() {
+  const countBusyConnections = () => pool.totalCount - pool.idleCount + pool.waitingCount;
+  await expect.poll(countBusyConnections, { interval: 5 }).toBe(LISTEN_CONNECTION_COUNT);
+}
+
 /** Returns the ids in the enquiry:changed events that `user` receives from `runAction`. */
 async function collectChangedIds(user, runAction) {
+  await waitForPendingEvents();
   const { events } = await connectSocket(user);
   const listChangedIds = () =>
     events.filter(({ name }) => name === 'enquiry:changed').map(({ payload }) => payload.enquiryId);
   await runAction();
+  await waitForPendingEvents();
 
   // A socket delivers in order, so the event of a later enquiry marks the end of the action's events.
   const { enquiry: sentinelEnquiry } = await createEnquiryFixture({ seeker: user });
@@ -68,6 +78,7 @@ describe.each([
 describe('the message in enquiry:changed', () => {
   async function receiveMessageEvent() {
     const { enquiry, seeker, operator } = await createEnquiryFixture();
+    await waitForPendingEvents();
     const { events } = await connectSocket(seeker);
     await postMessage(operator, enquiry.id, 'Two slots.').set('Idempotency-Key', 'key').expect(201);
     await expect.poll(() => events).not.toEqual([]);
