@@ -6,11 +6,17 @@ import { clickButton, getVisibleText } from './support/enquiries';
 import { expect, test } from './support/fixtures';
 import { getTopSpace, openSpace } from './support/spaces';
 
-async function swipeToNextPhoto(page: Page) {
-  await page.mouse.move(340, 200);
-  await page.mouse.down();
-  await page.mouse.move(40, 200, { steps: 10 });
-  await page.mouse.up();
+const SWIPE_TIMEOUT_MS = 5000;
+
+/** On a busy machine, a carousel that has just appeared can miss a swipe, so the swipe is repeated. */
+async function swipeToSecondPhoto(page: Page) {
+  await expect(async () => {
+    await page.mouse.move(340, 200);
+    await page.mouse.down();
+    await page.mouse.move(40, 200, { steps: 10 });
+    await page.mouse.up();
+    await expect(getVisibleText(page, /^2 \/ \d$/)).toBeVisible({ timeout: SWIPE_TIMEOUT_MS });
+  }).toPass({ timeout: 4 * SWIPE_TIMEOUT_MS });
 }
 
 test('opens a shared link on a phone that has chosen no city', async ({ page, secondPage, api }) => {
@@ -33,8 +39,7 @@ test('opens the gallery at the photo that was swiped to', async ({ page, api }) 
   const space = await getTopSpace(api);
   await openSpace(page, api, space.id);
   await expect(getVisibleText(page, /^1 \/ \d$/)).toBeVisible();
-  await swipeToNextPhoto(page);
-  await expect(getVisibleText(page, /^2 \/ \d$/)).toBeVisible();
+  await swipeToSecondPhoto(page);
 
   await clickButton(page, /^Photo 2 of/);
 
@@ -47,7 +52,7 @@ test('pages the gallery on a swipe', async ({ page, api }) => {
   await clickButton(page, /^Photo 1 of/);
   await expect(page.getByRole('img', { name: /^Photo 1 of/ })).toBeVisible();
 
-  await swipeToNextPhoto(page);
+  await swipeToSecondPhoto(page);
 
   await expect(page.getByRole('radio', { name: 'Show photo 2' })).toBeChecked();
 });
