@@ -48,7 +48,7 @@ export async function runWithServerResources(action: (resources: ServerResources
   try {
     await action({ url, databaseUrl, variables: { PORT: String(port), DATABASE_URL: databaseUrl } });
   } finally {
-    await executeSql(maintenanceUrl, `drop database ${databaseName} with (force)`);
+    await executeSql(maintenanceUrl, `drop database ${databaseName}`);
   }
 }
 

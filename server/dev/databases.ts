@@ -64,10 +64,15 @@ export async function runExclusively(databaseUrl: string, action: () => Promise<
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runOnMaintenanceDatabase(databaseUrl, (client) =>
-    client.query(`drop database if exists ${name} with (force)`),
-  );
+  const name = getDatabaseName(databaseUrl);
+  await runOnMaintenanceDatabase(databaseUrl, async (client) => {
+    // WITH (FORCE) also signals autovacuum workers, which a role without privileges may not do.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+  });
 }
 
 export async function runWithPool<Result>(
