@@ -11,7 +11,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/theme';
 
 import { PhotoCounter } from './PhotoCounter';
-import { PHOTO_PAGING_PROPS } from './photoPaging';
 
 export const CAROUSEL_ASPECT_RATIO = 1.25;
 
@@ -51,7 +50,8 @@ export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactEleme
       <Photo path={space.cardPhotoUrl} style={StyleSheet.absoluteFill} />
       {photos.length > 0 && (
         <Carousel
-          {...PHOTO_PAGING_PROPS}
+          loop={false}
+          overscrollEnabled={false}
           data={photos}
           style={size}
           onConfigurePanGesture={allowVerticalScroll}

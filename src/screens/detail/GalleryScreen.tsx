@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { PhotoCounter } from '@/components/detail/PhotoCounter';
-import { PHOTO_PAGING_PROPS } from '@/components/detail/photoPaging';
 import { ThumbnailStrip } from '@/components/detail/ThumbnailStrip';
 import { ZoomablePhoto } from '@/components/detail/ZoomablePhoto';
 import { IconButton } from '@/components/ui/IconButton';
@@ -46,7 +45,8 @@ export function GalleryScreen({ route, navigation }: RootScreenProps<'Gallery'>)
         <PhotoCounter index={visibleIndex} photoCount={photos.length} />
       </View>
       <Carousel
-        {...PHOTO_PAGING_PROPS}
+        loop={false}
+        overscrollEnabled={false}
         ref={carouselRef}
         data={photos}
         defaultIndex={initialIndex}
