@@ -1,8 +1,8 @@
-import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
+import { expressionBuilder, type ExpressionWrapper, sql, type SqlBool } from 'kysely';
 
 import type { DB, EnquiryStatus } from '../../db/schema.js';
 import { getIndiaDate } from '../../utils/indiaTime.js';
-import { getExpiryCutoff } from './enquiryStatus.js';
+import { getExpiryCutoff, OPEN_STATUSES } from './enquiryStatus.js';
 
 /** A condition on a row of `enquiries`, for any query that selects from that table without an alias. */
 type EnquiryCondition = ExpressionWrapper<DB, 'enquiries', SqlBool>;
@@ -11,6 +11,12 @@ const eb = expressionBuilder<DB, 'enquiries'>();
 
 export function buildParticipantCondition(userId: string): EnquiryCondition {
   return eb.or([eb('enquiries.seekerId', '=', userId), eb('enquiries.operatorId', '=', userId)]);
+}
+
+/** The statuses are literals, so that a cached plan can use the partial index on open enquiries. */
+export function buildStoredAsOpenCondition(): EnquiryCondition {
+  const openStatuses = OPEN_STATUSES.map((status) => sql.lit(status));
+  return eb('enquiries.status', 'in', openStatuses);
 }
 
 /** Matches an enquiry that has expired while its stored status is still `sent`. */

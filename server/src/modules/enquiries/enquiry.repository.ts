@@ -6,8 +6,8 @@ import {
   buildExpiryDueCondition,
   buildOverdueCondition,
   buildParticipantCondition,
+  buildStoredAsOpenCondition,
 } from './enquiry.conditions.js';
-import { OPEN_STATUSES } from './enquiryStatus.js';
 import type { ThreadAccess } from './participants.js';
 
 const LOCKED_COLUMNS = [
@@ -47,7 +47,7 @@ export function lockOpenEnquiry(
   return selectWithLock(transaction)
     .where('seekerId', '=', seekerId)
     .where('planOptionId', '=', planOptionId)
-    .where('status', 'in', OPEN_STATUSES)
+    .where(buildStoredAsOpenCondition())
     .executeTakeFirst();
 }
 

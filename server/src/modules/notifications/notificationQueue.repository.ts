@@ -24,6 +24,8 @@ export async function insertNotificationJobs(
 ): Promise<void> {
   const { enquiryId, recipientRole } = notification;
   const recipientId = sql.ref(`${recipientRole}Id`);
+  // PostgreSQL would plan the statement on every run for an array parameter of unknown length.
+  const jobNameArray = sql`array[${sql.join(jobNames)}]`;
   await sql`
     with recipient as (
       select ${recipientId} as id from enquiries where id = ${enquiryId} and ${recipientId} is not null
@@ -38,7 +40,7 @@ export async function insertNotificationJobs(
     select graphile_worker.add_job(
       job_name, ${JSON.stringify(notification)}, flags => array[${RECIPIENT_FLAG_PREFIX} || recipient.id]
     )
-    from recipient, unnest(${jobNames}::text[]) as job_name
+    from recipient, unnest(${jobNameArray}) as job_name
     where case job_name
       when ${JOB_NAME_BY_CHANNEL.push} then exists (select from devices where user_id = recipient.id)
       when ${JOB_NAME_BY_CHANNEL.emailOrSms} then exists (select from opened_window)
