@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { createClosedFixture, createEnquiryFixture, createRepliedFixture } from '../support/enquiries.js';
 import { buildOffice, createTestSpaces } from '../support/search.js';
 import { createTestSpace } from '../support/spaces.js';
-import { guest } from '../support/testServer.js';
+import { clock, guest } from '../support/testServer.js';
 import { createTestUser } from '../support/users.js';
 
 async function getSpace(space, query = {}, client = guest) {
@@ -80,6 +80,15 @@ describe('viewer of a space', () => {
 
   it('omits a closed enquiry', async () => {
     const { seeker, space } = await createClosedFixture();
+
+    const { viewer } = await getSpace(space, {}, seeker.api);
+
+    expect(viewer.openEnquiries).toEqual([]);
+  });
+
+  it('omits an enquiry that has expired before the scheduled job runs', async () => {
+    const { seeker, space } = await createEnquiryFixture();
+    clock.advanceTime({ days: 14 });
 
     const { viewer } = await getSpace(space, {}, seeker.api);
 

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { SpaceStatus } from '../../db/schema.js';
+import { buildExpiryDueCondition, buildStoredAsOpenCondition } from '../enquiries/enquiry.conditions.js';
 import { buildCanReview } from '../reviews/eligibility.js';
 import { buildPlanOptionList, type OptionCriteria, type PlanOptionRow } from './planOption.repository.js';
 import type { SpaceDetail, SpaceViewer } from './space.schemas.js';
@@ -23,7 +24,7 @@ const ratingBreakdown = sql<SpaceDetail['ratingBreakdown']>`(
   ) as counts using (rating)
 )`;
 
-function buildViewer(userId: string | undefined): RawBuilder<SpaceViewer | null> {
+function buildViewer(userId: string | undefined, now: Date): RawBuilder<SpaceViewer | null> {
   if (!userId) return sql`null`;
   return sql`json_build_object(
     'isOwnSpace', spaces.operator_id is not distinct from ${userId},
@@ -31,7 +32,8 @@ function buildViewer(userId: string | undefined): RawBuilder<SpaceViewer | null>
     'openEnquiries', array(
       select json_build_object('id', id, 'planOptionId', plan_option_id)
       from enquiries
-      where seeker_id = ${userId} and space_id = spaces.id and status in ('sent', 'replied')
+      where seeker_id = ${userId} and space_id = spaces.id
+        and ${buildStoredAsOpenCondition()} and not ${buildExpiryDueCondition(now)}
       order by created_at desc
     )
   )`;
@@ -42,6 +44,7 @@ export function findDetailRow(
   spaceId: string,
   criteria: OptionCriteria,
   viewerId: string | undefined,
+  now: Date,
 ): Promise<DetailRow | undefined> {
   return database
     .selectFrom('spaces')
@@ -53,7 +56,7 @@ export function findDetailRow(
       buildSummaryRow(criteria).as('summary'),
       buildPlanOptionList(criteria.teamSize).as('planOptions'),
       ratingBreakdown.as('ratingBreakdown'),
-      buildViewer(viewerId).as('viewer'),
+      buildViewer(viewerId, now).as('viewer'),
     ])
     .where('id', '=', spaceId)
     .where('status', '!=', 'draft')

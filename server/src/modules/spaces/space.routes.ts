@@ -24,7 +24,8 @@ export const spaceRoutes: Route[] = [
       response: spaceDetailSchema,
       errors: ['not_found'],
     },
-    ({ params, query, session }, { database }) => getSpaceDetail(database, params.id, query, session?.userId),
+    ({ params, query, session }, dependencies) =>
+      getSpaceDetail(dependencies, params.id, query, session?.userId),
   ),
   defineRoute(
     {

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../http/apiError.js';
 import { listCityRows } from '../cities/city.repository.js';
 import { getCityById } from '../cities/city.service.js';
@@ -14,12 +15,12 @@ export async function assertSpaceIsVisible(database: Database, spaceId: string):
 }
 
 export async function getSpaceDetail(
-  database: Database,
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   spaceId: string,
   context: SummaryContext,
   viewerId: string | undefined,
 ): Promise<SpaceDetail> {
-  const row = await findDetailRow(database, spaceId, context, viewerId);
+  const row = await findDetailRow(database, spaceId, context, viewerId, clock.getNow());
   const [space] = row ? await expandSummaries(database, [row], context) : [];
   if (!space) throw createNotFoundError('space', spaceId);
 
