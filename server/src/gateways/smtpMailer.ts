@@ -12,6 +12,7 @@ const SMTP_TIMEOUT_MS = 10_000;
 export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
   const transport = createTransport({
     url,
+    pool: true,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
