@@ -5,6 +5,9 @@ import type { Dependencies } from '../dependencies.js';
 import { queuedJobs, scheduledJobs } from './registry.js';
 
 const CONCURRENT_JOB_COUNT = 5;
+// Without it, every new job makes every instance query for one. Job outcomes are not batched as well,
+// because graphile-worker shuts down when a batch fails.
+const LOCAL_QUEUE = { size: 10, refetchDelay: { durationMs: 50, threshold: 9 } };
 const EVERY_MINUTE = '* * * * *';
 
 function buildTaskList(dependencies: Dependencies): TaskList {
@@ -45,6 +48,7 @@ export function startWorker(pool: Pool, dependencies: Dependencies): Promise<Run
   return run({
     ...buildRunnerOptions(pool, dependencies),
     concurrency: CONCURRENT_JOB_COUNT,
+    preset: { worker: { localQueue: LOCAL_QUEUE } },
     parsedCronItems: parseCronItems(cronItems),
   });
 }
