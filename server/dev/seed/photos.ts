@@ -1,7 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { storePhoto } from '../../src/modules/photos/photo.service.js';
+import {
+  calculatePhotoId,
+  encodePhoto,
+  hasPhotoFiles,
+  writePhotoFiles,
+} from '../../src/modules/photos/photo.service.js';
+import { getPhotoUrl } from '../../src/modules/photos/photo.urls.js';
 
 /** Maps a sample image's name, such as "lounge-01", to its stored URL. */
 export type PhotoUrls = Map<string, string>;
@@ -12,7 +18,11 @@ export async function storeSamplePhotos(photoDirectory: string): Promise<PhotoUr
   const fileNames = await readdir(IMAGE_DIRECTORY);
   const entries = fileNames.map(async (fileName): Promise<[string, string]> => {
     const image = await readFile(new URL(fileName, IMAGE_DIRECTORY));
-    return [path.parse(fileName).name, await storePhoto(photoDirectory, image)];
+    const photoId = calculatePhotoId(image);
+    if (!hasPhotoFiles(photoDirectory, photoId)) {
+      await writePhotoFiles(photoDirectory, await encodePhoto(image));
+    }
+    return [path.parse(fileName).name, getPhotoUrl(photoId, 'gallery')];
   });
   return new Map(await Promise.all(entries));
 }

@@ -1,6 +1,7 @@
 import { deleteExpiredCredentialsJob } from '../modules/auth/auth.jobs.js';
 import { expireEnquiriesJob, remindOverdueEnquiriesJob } from '../modules/enquiries/enquiry.jobs.js';
 import { updateReplyTimeJob } from '../modules/enquiries/replyTime.jobs.js';
+import { deleteUnusedPhotoJob } from '../modules/listings/listingPhoto.jobs.js';
 import { notificationJobs } from '../modules/notifications/notification.jobs.js';
 import { deleteConsumedChallengesJob } from '../modules/passkeys/passkey.jobs.js';
 import { deleteExpiredPushesJob } from '../modules/pushes/push.jobs.js';
@@ -12,6 +13,7 @@ export const queuedJobs: QueuedJob<unknown>[] = [
   ...notificationJobs,
   updateReplyTimeJob,
   sendAccountNoticeJob,
+  deleteUnusedPhotoJob,
 ];
 
 export const scheduledJobs: ScheduledJob[] = [

@@ -7,6 +7,7 @@ import {
   createImage,
   getPublicSpace,
   postForm,
+  postPhoto,
   signInAsAdmin,
 } from '../support/admin.js';
 import { createTestSpace } from '../support/spaces.js';
@@ -73,11 +74,7 @@ describe('cross-site requests', () => {
     const space = await createTestSpace();
     const image = await createImage().png().toBuffer();
 
-    await admin
-      .post(`/admin/listings/${space.id}/photos`)
-      .set('Origin', OTHER_ORIGIN)
-      .attach('photos', image, 'desk.png')
-      .expect(403);
+    await postPhoto(admin, space, image).set('Origin', OTHER_ORIGIN).expect(403);
   });
 
   it.each([

@@ -2,7 +2,14 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createImage, getPublicSpace, listFieldErrors, postForm, signInAsAdmin } from '../support/admin.js';
+import {
+  createImage,
+  getPublicSpace,
+  listFieldErrors,
+  postForm,
+  postPhoto,
+  signInAsAdmin,
+} from '../support/admin.js';
 import { createTestSpace } from '../support/spaces.js';
 import { guest } from '../support/testServer.js';
 
@@ -18,14 +25,10 @@ beforeEach(async () => {
   admin = await signInAsAdmin();
 });
 
-function postPhoto(space, image, fileName = 'desk.jpg') {
-  return admin.post(`/admin/listings/${space.id}/photos`).attach('photos', image, fileName);
-}
-
 /** Returns the URL of each stored size. */
 async function uploadPhoto(image) {
   const space = await createTestSpace({ photos: [] });
-  await postPhoto(space, image).expect(303);
+  await postPhoto(admin, space, image).expect(303);
   const { cardPhotoUrl, photos } = await getPublicSpace(space.id);
   return { card: cardPhotoUrl, gallery: photos[0] };
 }
@@ -73,7 +76,7 @@ describe('upload', () => {
   it('adds a repeated photo once', async () => {
     const space = await createTestSpace({ photos: [] });
 
-    await postPhoto(space, JPEG_IMAGE).attach('photos', JPEG_IMAGE, 'copy.jpg').expect(303);
+    await postPhoto(admin, space, JPEG_IMAGE).attach('photos', JPEG_IMAGE, 'copy.jpg').expect(303);
 
     expect((await getPublicSpace(space.id)).photos).toHaveLength(1);
   });
@@ -85,7 +88,7 @@ describe('upload', () => {
     ['empty.jpg', 'is another kind of file, or is damaged', Buffer.alloc(0)],
     ['truncated.jpg', 'is another kind of file, or is damaged', JPEG_IMAGE.subarray(0, -2000)],
   ])('reports that %s %s', async (fileName, cause, image) => {
-    const response = await postPhoto(await createTestSpace(), image, fileName).expect(400);
+    const response = await postPhoto(admin, await createTestSpace(), image, fileName).expect(400);
 
     expect(listFieldErrors(response)).toEqual([`Photos must be JPEG, PNG or WebP. “${fileName}” ${cause}.`]);
   });
@@ -93,17 +96,19 @@ describe('upload', () => {
   it('adds nothing when one of the files is rejected', async () => {
     const space = await createTestSpace({ photos: [] });
 
-    await postPhoto(space, JPEG_IMAGE).attach('photos', SVG_IMAGE, 'logo.svg').expect(400);
+    await postPhoto(admin, space, JPEG_IMAGE).attach('photos', SVG_IMAGE, 'logo.svg').expect(400);
 
     expect((await getPublicSpace(space.id)).photos).toEqual([]);
   });
 
   it('accepts a file of exactly 15 MB', async () => {
-    await postPhoto(await createTestSpace(), Buffer.concat([JPEG_IMAGE], MAX_BYTE_COUNT)).expect(303);
+    await postPhoto(admin, await createTestSpace(), Buffer.concat([JPEG_IMAGE], MAX_BYTE_COUNT)).expect(303);
   });
 
   it('rejects a file over 15 MB', async () => {
-    const response = await postPhoto(await createTestSpace(), Buffer.alloc(MAX_BYTE_COUNT + 1)).expect(413);
+    const response = await postPhoto(admin, await createTestSpace(), Buffer.alloc(MAX_BYTE_COUNT + 1)).expect(
+      413,
+    );
 
     expect(listFieldErrors(response)).toEqual(['Photos must be at most 15 MB each.']);
   });
@@ -113,7 +118,7 @@ describe('upload', () => {
       photos: range(20).map((index) => `/photos/${index}-gallery.webp`),
     });
 
-    const response = await postPhoto(space, JPEG_IMAGE).expect(400);
+    const response = await postPhoto(admin, space, JPEG_IMAGE).expect(400);
 
     expect(listFieldErrors(response)).toEqual(['Photos are limited to 20 for one listing.']);
   });

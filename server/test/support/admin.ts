@@ -16,6 +16,10 @@ export function postForm(client, path, fields = {}) {
   return client.post(`/admin${path}`).type('form').send(fields);
 }
 
+export function postPhoto(client, space, image, fileName = 'desk.jpg'): supertest.Test {
+  return client.post(`/admin/listings/${space.id}/photos`).attach('photos', image, fileName);
+}
+
 export function requestAdminCode(email) {
   return postForm(createBrowserClient(), '/sign-in', { email });
 }

@@ -2,8 +2,8 @@ import { compact, uniq } from 'es-toolkit';
 
 import { insertRows } from '../../db/bulkInsert.js';
 import type { Database } from '../../db/database.js';
-import { acquireTransactionLock } from '../../db/locks.js';
 import { listCityRows } from '../cities/city.repository.js';
+import { lockListingImport } from '../listings/listingLocks.js';
 import { buildChanges, type Change, isCreation, isUpdate, type ListingChange } from './changes.js';
 import { ImportError } from './importError.js';
 import {
@@ -49,7 +49,7 @@ export async function importListings(
   const sheet = parseSheet(csvText);
   return database.transaction().execute(async (transaction) => {
     // Two concurrent imports would both find a listing absent, and both insert it.
-    await acquireTransactionLock(transaction, 'listing-import');
+    await lockListingImport(transaction);
     const changes = await compareWithDatabase(transaction, sheet);
     if (!isDryRun) await applyChanges(transaction, changes);
     return formatReport(changes, isDryRun);

@@ -63,6 +63,16 @@ export async function findIdenticalDraftId(
   return draft?.id;
 }
 
+export async function isPhotoInUse(database: Database, photoUrl: string): Promise<boolean> {
+  const space = await database
+    .selectFrom('spaces')
+    .select('id')
+    .where(sql<boolean>`${photoUrl} = any(photos)`)
+    .limit(1)
+    .executeTakeFirst();
+  return space !== undefined;
+}
+
 /** Returns the id of the new draft. */
 export async function insertListing(database: Database, listing: Insertable<Spaces>): Promise<string> {
   const { id } = await database

@@ -3,10 +3,19 @@ import { union, without } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { type ApiError, createNotFoundError, createValidationError } from '../../http/apiError.js';
-import { isSupportedPhoto, storePhoto } from '../photos/photo.service.js';
+import { enqueueJobs } from '../../jobs/job.js';
+import {
+  type EncodedPhoto,
+  encodePhoto,
+  isSupportedPhoto,
+  writePhotoFiles,
+} from '../photos/photo.service.js';
+import { findPhotoId, getPhotoUrl } from '../photos/photo.urls.js';
 import { updateListingRow } from './listing.repository.js';
 import { MAX_PHOTO_COUNT } from './listing.schemas.js';
 import { changeListing } from './listing.service.js';
+import { lockPhotoFiles } from './listingLocks.js';
+import { deleteUnusedPhotoJob } from './listingPhoto.jobs.js';
 import { ListingRuleError } from './listingRules.js';
 
 export interface PhotoUpload {
@@ -35,22 +44,26 @@ export async function addPhotos(
   uploads: PhotoUpload[],
 ): Promise<void> {
   for (const upload of uploads) await assertUploadIsSupported(upload);
-  const photoUrls: string[] = [];
-  for (const { image } of uploads) photoUrls.push(await storePhoto(config.photoDirectory, image));
+  const encodedPhotos: EncodedPhoto[] = [];
+  for (const { image } of uploads) encodedPhotos.push(await encodePhoto(image));
+  const photoUrls = encodedPhotos.map(({ id }) => getPhotoUrl(id, 'gallery'));
 
   await changeListing(database, listingId, async (transaction, listing) => {
     const photos = union(listing.photos, photoUrls);
     if (photos.length > MAX_PHOTO_COUNT) throw createPhotoCountError();
+    await lockPhotoFiles(transaction);
+    for (const photo of encodedPhotos) await writePhotoFiles(config.photoDirectory, photo);
     await updateListingRow(transaction, listingId, { photos });
   });
 }
 
-/** The files stay, because another listing can hold the same photo. */
 export function removePhoto(database: Database, listingId: string, photoUrl: string): Promise<void> {
   return changeListing(database, listingId, async (transaction, listing) => {
     const photos = without(listing.photos, photoUrl);
     if (listing.status === 'live' && photos.length === 0) throw new ListingRuleError('last_photo');
     await updateListingRow(transaction, listingId, { photos });
+    const photoId = findPhotoId(photoUrl);
+    if (photoId) await enqueueJobs(transaction, deleteUnusedPhotoJob, [{ photoId }]);
   });
 }
 

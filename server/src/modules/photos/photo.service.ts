@@ -1,11 +1,16 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { getPhotoFileName, getPhotoUrl, type PhotoSize } from './photo.urls.js';
+import { getPhotoFileName, type PhotoSize } from './photo.urls.js';
+
+export interface EncodedPhoto {
+  id: string;
+  variants: { size: PhotoSize; content: Buffer }[];
+}
 
 const PHOTO_ID_LENGTH = 20;
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
@@ -14,15 +19,8 @@ const PHOTO_VARIANTS: { size: PhotoSize; maxEdgePixels: number }[] = [
   { size: 'gallery', maxEdgePixels: 1800 },
 ];
 
-async function writeVariant(image: Buffer, maxEdgePixels: number, filePath: string): Promise<void> {
-  // Renaming is atomic, so no instance ever serves a partly written file.
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await sharp(image)
-    .autoOrient()
-    .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
-    .webp()
-    .toFile(temporaryPath);
-  await rename(temporaryPath, filePath);
+function getPhotoPath(photoDirectory: string, photoId: string, size: PhotoSize): string {
+  return path.join(photoDirectory, getPhotoFileName(photoId, size));
 }
 
 /** Decodes all of `image`, because a truncated file still has a valid header. */
@@ -38,14 +36,42 @@ export async function isSupportedPhoto(image: Buffer): Promise<boolean> {
   }
 }
 
-/** Stores `image` upright, without metadata, as WebP in each size. Returns the URL of the gallery size. */
-export async function storePhoto(photoDirectory: string, image: Buffer): Promise<string> {
-  // A content hash as the id makes each URL immutable.
-  const photoId = createHash('sha256').update(image).digest('hex').slice(0, PHOTO_ID_LENGTH);
-  await mkdir(photoDirectory, { recursive: true });
+/** A content hash, which makes each URL immutable. */
+export function calculatePhotoId(image: Buffer): string {
+  return createHash('sha256').update(image).digest('hex').slice(0, PHOTO_ID_LENGTH);
+}
+
+/** Encodes `image` upright, without metadata, as WebP in each size. */
+export async function encodePhoto(image: Buffer): Promise<EncodedPhoto> {
+  const variants: EncodedPhoto['variants'] = [];
   for (const { size, maxEdgePixels } of PHOTO_VARIANTS) {
-    const filePath = path.join(photoDirectory, getPhotoFileName(photoId, size));
-    if (!existsSync(filePath)) await writeVariant(image, maxEdgePixels, filePath);
+    const content = await sharp(image)
+      .autoOrient()
+      .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
+      .webp()
+      .toBuffer();
+    variants.push({ size, content });
   }
-  return getPhotoUrl(photoId, 'gallery');
+  return { id: calculatePhotoId(image), variants };
+}
+
+export function hasPhotoFiles(photoDirectory: string, photoId: string): boolean {
+  return PHOTO_VARIANTS.every(({ size }) => existsSync(getPhotoPath(photoDirectory, photoId, size)));
+}
+
+export async function writePhotoFiles(photoDirectory: string, photo: EncodedPhoto): Promise<void> {
+  await mkdir(photoDirectory, { recursive: true });
+  for (const { size, content } of photo.variants) {
+    const filePath = getPhotoPath(photoDirectory, photo.id, size);
+    // Renaming is atomic, so no instance ever serves a partly written file.
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await writeFile(temporaryPath, content);
+    await rename(temporaryPath, filePath);
+  }
+}
+
+export async function deletePhotoFiles(photoDirectory: string, photoId: string): Promise<void> {
+  for (const { size } of PHOTO_VARIANTS) {
+    await rm(getPhotoPath(photoDirectory, photoId, size), { force: true });
+  }
 }
