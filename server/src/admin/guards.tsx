@@ -6,6 +6,7 @@ import { readCookie, SESSION_COOKIE } from './cookies.js';
 import { ErrorPage } from './ErrorPage.js';
 import { SIGN_IN_PATH } from './paths.js';
 import { sendPage } from './responses.js';
+import { SessionExpiredPage } from './signIn/SignInPages.js';
 
 const SAFE_METHODS = ['GET', 'HEAD'];
 
@@ -23,6 +24,7 @@ export function requireAdmin(dependencies: Dependencies): RequestHandler {
   return async (request, response, next) => {
     response.locals.admin = await findSignedInAdmin(dependencies, readCookie(request, SESSION_COOKIE));
     if (response.locals.admin) return next();
-    response.redirect(303, SIGN_IN_PATH);
+    if (SAFE_METHODS.includes(request.method)) return response.redirect(303, SIGN_IN_PATH);
+    sendPage(response.status(401), <SessionExpiredPage values={request.body} />);
   };
 }

@@ -4,13 +4,16 @@ import { insertAdmin } from '../../src/modules/admins/admin.repository.js';
 import {
   ADMIN_EMAIL,
   createAdminCookie,
+  createImage,
   listFieldErrors,
   postForm,
+  postPhoto,
   requestAdminCode,
   signInAsAdmin,
   submitAdminCode,
 } from '../support/admin.js';
 import { getWrongCode, readLatestCode, requestSignInCode } from '../support/codes.js';
+import { createTestSpace } from '../support/spaces.js';
 import { clock, database, mailer, startSecondInstance } from '../support/testServer.js';
 
 const OTHER_EMAIL = 'other@deskari.test';
@@ -111,5 +114,41 @@ describe('session', () => {
     clock.advanceTime({ hours });
 
     await admin.get('/admin/listings').expect(expectedStatus);
+  });
+});
+
+describe('a form sent after the session expired', () => {
+  let admin;
+
+  beforeEach(async () => {
+    admin = await signInAsAdmin();
+    clock.advanceTime({ hours: 12 });
+  });
+
+  it('returns every value in a form to send again', async () => {
+    const fields = { name: '"Banyan" Works', amenities: ['wifi', 'parking'] };
+
+    const response = await postForm(admin, '/listings/new', fields).expect(401);
+
+    expect(response.text.match(/<input[^>]*>/g)).toEqual([
+      '<input type="hidden" name="name" value="&quot;Banyan&quot; Works"/>',
+      '<input type="hidden" name="amenities" value="wifi"/>',
+      '<input type="hidden" name="amenities" value="parking"/>',
+    ]);
+  });
+
+  it('returns no value of a form from another origin', async () => {
+    const response = await postForm(admin, '/listings/new', { name: 'Banyan Works' })
+      .set('Origin', 'https://other.deskari.test')
+      .expect(403);
+
+    expect(response.text).not.toContain('Banyan Works');
+  });
+
+  it('asks for a sign-in after an upload', async () => {
+    const space = await createTestSpace();
+    const image = await createImage().png().toBuffer();
+
+    await postPhoto(admin, space, image).expect(401);
   });
 });

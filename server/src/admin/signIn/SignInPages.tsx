@@ -29,7 +29,7 @@ function SignInLayout({ title, children }: { title: string; children: ComponentC
 export function EmailPage({ values }: { values?: FormValues }): VNode {
   return (
     <SignInLayout title="Sign in to the back office">
-      <p class="muted">Manage listings, operators and reviews. We’ll e-mail you a code.</p>
+      <p class="muted">Manage listings, operators and reviews. We’ll send you a code.</p>
       <Form action={SIGN_IN_PATH} values={values}>
         <TextField name="email" label="E-mail" inputMode="email" autocomplete="email" autofocus />
         <button class="button primary">Send code</button>
@@ -58,6 +58,27 @@ export function CodePage({ email, values }: { email: string; values?: FormValues
           </a>
         </div>
       </Form>
+    </SignInLayout>
+  );
+}
+
+/** Holds the `values` of a form that arrived without a session. Having no action, it posts to the same URL. */
+export function SessionExpiredPage({ values = {} }: { values?: FormValues }): VNode {
+  return (
+    <SignInLayout title="Sign in again to finish">
+      <p class="muted">
+        You were signed out, so your change isn’t saved yet. Keep this page open: it holds what you typed.
+        Sign in, then come back and send it again.
+      </p>
+      <a class="button primary" href={SIGN_IN_PATH} target="_blank">
+        Sign in on a new tab
+      </a>
+      <form class="stack" method="post">
+        {Object.entries(values).map(([name, value]) =>
+          [value].flat().map((item) => <input type="hidden" name={name} value={String(item)} />),
+        )}
+        <button class="button">Send again</button>
+      </form>
     </SignInLayout>
   );
 }
