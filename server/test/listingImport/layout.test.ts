@@ -19,6 +19,11 @@ describe('file layout', () => {
     ['headings in another case or spacing', csvText.replace('listingCode', ' LISTING_CODE ')],
     ['alternative headings', csvText.replace('addressLine', 'Address').replace('priceInr', 'Price (₹)')],
     ['a repeated header', csvText + csvText],
+    ['a totals row', `${csvText}Total,,,,,,,,,120,,,,,,1,8500,\n`],
+    ['a totals row labelled beside its sums', `${csvText},,,,,,,,,,,,,,Grand total:,1,8500,\n`],
+    ['a row of only symbols', csvText.replace('\n', '\n,,,,,,,°,°,-,,,,,,-,₹,\n')],
+    ['a code fence', ['```csv', csvText, '```'].join('\n')],
+    ['"Total" as the first cell of a listing', `Notes,${csvText.replace('\n', '\nTotal,')}`],
     ['a column of notes', buildCsv([{ Notes: 'Call first' }])],
     ['a space before a quoted cell', csvText.replace(',"41', ', "41')],
   ])('reads a file with %s', async (_description, text) => {
@@ -43,7 +48,13 @@ describe('file layout', () => {
   });
 
   it.each([
-    ['no content', '', 'Row 1: the header row is missing'],
+    ['no content', '', 'Row 1: the file is empty'],
+    ['no header', 'operator@example.com,BLR-01\n', 'Row 1: the header row is missing'],
+    [
+      'no column for a required value',
+      csvText.replace(',name,', ',Notes,'),
+      'Row 2: name is required for a new listing, but the file has no name column',
+    ],
     ['no key column', 'operator,name\n', 'Row 1: the listingCode column is missing'],
     [
       'a misspelt heading',

@@ -30,7 +30,7 @@ describe('priceInr', () => {
     expect(SCHEMA_BY_FIELD.priceInr.parse(text)).toBe(expectedAmount);
   });
 
-  it.each(['8.500', '85,00', '8500.50', '8000-9000', '8000 9000', '$100', '-500', 'On request'])(
+  it.each(['85,00', '8500.50', '8000-9000', '8000 9000', '$100', '-500', 'On request'])(
     'refuses the format of %j',
     (text) => {
       expect(listErrorMessages('priceInr', text)).toEqual([
@@ -53,11 +53,13 @@ describe('other fields', () => {
     ['type', 'hot_desk', 'hot_desk'],
     ['lat', '12,9719', 12.9719],
     ['lat', '12.9719° N', 12.9719],
+    ['lat', '１２．９７１９', 12.9719],
     ['lon', '77.6412e', 77.6412],
     ['capacityMax', '10,000', 10_000],
     ['amenities', ['AC', 'WiFi', 'Internet'], ['wifi', 'air_conditioning']],
     ['plan', 'per day', 'day'],
     ['seats', '4.0', 4],
+    ['seats', '１２', 12],
     ['gstIncluded', 'TRUE', true],
     ['gstIncluded', 'n', false],
     ['gstIncluded', '+ GST', false],
@@ -73,7 +75,16 @@ describe('other fields', () => {
     ['lat', '12.9719, 77.6412', 'must be in decimal degrees, such as 12.9719'],
     ['lon', `77°38'28"E`, 'must be in decimal degrees, such as 77.6412'],
     ['lon', '12.9719', 'must be inside India, from 68 to 98'],
-    ['capacityMax', '1.200', 'must be one whole number, such as 12'],
+    [
+      'capacityMax',
+      '1.200',
+      'has a point that can mean thousands or decimals. Type a whole number without it',
+    ],
+    [
+      'priceInr',
+      'Rs. 8.500',
+      'has a point that can mean thousands or decimals. Type a whole number without it',
+    ],
     ['capacityMax', '10001', 'must be from 1 to 10,000'],
     ['plan', 'Weekly', 'must be one of: Day, Monthly'],
     ['seats', '4-6', 'must be one whole number, such as 12'],

@@ -9,12 +9,13 @@ export interface CsvRecord {
 
 // Zero-width spaces and direction marks, which arrive with pasted text. Indic scripts need the joiners.
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 
 function cleanCellText(text: string): string {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, '').normalize().trim();
 }
 
-/** Returns the records that have any text, with their cells trimmed. */
+/** Returns the records that have a letter or a digit, with their cells trimmed. */
 export function parseCsvRecords(text: string, options: Options): CsvRecord[] {
   const records: CsvRecord[] = [];
   try {
@@ -27,7 +28,8 @@ export function parseCsvRecords(text: string, options: Options): CsvRecord[] {
       skip_empty_lines: true,
       on_record(rawCells, context) {
         const cells = rawCells.map(cleanCellText);
-        if (cells.some(Boolean)) records.push({ rowNumber: context.records + context.empty_lines, cells });
+        const hasContent = cells.some((cell) => ALPHANUMERIC_PATTERN.test(cell));
+        if (hasContent) records.push({ rowNumber: context.records + context.empty_lines, cells });
         return null;
       },
     });

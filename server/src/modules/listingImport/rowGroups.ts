@@ -31,7 +31,9 @@ export function reportBlankCells(
   problem: string,
 ): void {
   for (const name of names) {
-    if (rows.every((row) => !row.texts[name])) addCellProblem(sheet, rows[0].rowNumber, name, problem);
+    if (rows.some((row) => row.texts[name])) continue;
+    const cause = sheet.columnIndexByName.has(name) ? '' : `, but the file has no ${name} column`;
+    addCellProblem(sheet, rows[0].rowNumber, name, problem + cause);
   }
 }
 

@@ -6,7 +6,7 @@ import { COLUMN_NAMES, type ColumnName } from './columns.js';
 import type { CsvRecord } from './csvRecords.js';
 import { quoteText } from './importError.js';
 import { type CellSchemas, type RowValues, splitCellText } from './listingImport.schemas.js';
-import { addCellProblem, type Sheet } from './sheet.js';
+import { addCellProblem, findCellText, type Sheet } from './sheet.js';
 
 export interface ImportRow {
   rowNumber: number;
@@ -32,7 +32,7 @@ const PRICE_PERIOD_PATTERN_BY_PLAN: Record<Plan, RegExp> = {
 function findSpreadsheetProblem(text: string): string | undefined {
   if (FORMULA_ERROR_PATTERN.test(text)) return 'is a formula error. Type the value instead';
   if (!ROUNDED_NUMBER_PATTERN.test(text)) return undefined;
-  return 'was rounded by the spreadsheet. Format the column as text and type the value again';
+  return 'is in scientific notation, which can drop digits. Format the column as text and retype it';
 }
 
 /** Reduces "₹8,500/month" to its amount, when the period is that of the row's plan. */
@@ -63,8 +63,7 @@ function parseRow(
   const row: ImportRow = { rowNumber, texts: {}, values: {} };
   // COLUMN_NAMES lists plan before priceInr, which depends on it.
   for (const name of COLUMN_NAMES) {
-    const columnIndex = sheet.columnIndexByName.get(name);
-    const text = columnIndex === undefined ? undefined : cells[columnIndex];
+    const text = findCellText(sheet, cells, name);
     if (!text || BLANK_CELL_PATTERN.test(text)) continue;
 
     row.texts[name] = text;

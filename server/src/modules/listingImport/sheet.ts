@@ -1,5 +1,6 @@
 import { isEqual, maxBy } from 'es-toolkit';
 
+import { normalizeName } from '../../utils/name.js';
 import {
   COLUMN_NAMES,
   type ColumnName,
@@ -25,6 +26,7 @@ interface Header extends CsvRecord {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_SEARCH_ROWS = 20;
 const MIN_HEADER_COLUMN_COUNT = 2;
+const TOTAL_LABELS = ['total', 'totals', 'subtotal', 'grandtotal'];
 // Excel hides this line, so it has no row number.
 const SEPARATOR_LINE_PATTERN = /^"?sep=.*(?:\r\n|\n|\r)/i;
 
@@ -36,6 +38,11 @@ export function addCellProblem(
 ): void {
   const columnIndex = sheet.columnIndexByName.get(columnName);
   sheet.problems.push({ rowNumber, columnIndex, message: `${columnName} ${problem}` });
+}
+
+export function findCellText(sheet: Sheet, cells: string[], columnName: ColumnName): string | undefined {
+  const columnIndex = sheet.columnIndexByName.get(columnName);
+  return columnIndex === undefined ? undefined : cells[columnIndex];
 }
 
 function countKnownColumns({ cells }: CsvRecord): number {
@@ -76,14 +83,20 @@ function indexColumns({ rowNumber, cells }: Header): Map<ColumnName, number> {
   return columnIndexByName;
 }
 
+function isTotalsRow(sheet: Sheet, cells: string[]): boolean {
+  const hasKey = KEY_COLUMN_NAMES.every((name) => findCellText(sheet, cells, name));
+  return !hasKey && TOTAL_LABELS.includes(normalizeName(cells.find(Boolean) ?? ''));
+}
+
 export function parseSheet(fileText: string): Sheet {
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
+  if (text.trim() === '') throw new ImportError([{ rowNumber: 1, message: 'the file is empty' }]);
   const header = locateHeader(text);
   const sheet: Sheet = { columnIndexByName: indexColumns(header), records: [], problems: [] };
 
   for (const record of parseCsvRecords(text, { delimiter: header.delimiter })) {
     const { rowNumber, cells } = record;
-    if (rowNumber <= header.rowNumber || isEqual(cells, header.cells)) continue;
+    if (rowNumber <= header.rowNumber || isEqual(cells, header.cells) || isTotalsRow(sheet, cells)) continue;
     const columnIndex = cells.findIndex((cell, index) => cell !== '' && !header.cells[index]);
     const textWithoutHeading = cells[columnIndex];
     if (textWithoutHeading === undefined) {

@@ -7,8 +7,9 @@ import { normalizeName } from '../../utils/name.js';
 import { formatNumber } from '../../utils/number.js';
 import { parseTypedAmount } from '../../utils/typedAmount.js';
 
-/** Digits that are ungrouped, in Indian groups or in thousands. Three decimals could be a thousands group. */
+/** Digits that are ungrouped, in Indian groups or in thousands. */
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d?(,\d\d)*,\d{3}|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/;
+const AMBIGUOUS_POINT_PATTERN = /\d\.\d{3}(?!\d)/;
 const MAX_VALUE_LENGTH = 100;
 
 /** One line of text, with each run of white space reduced to a space. It may be empty. */
@@ -24,19 +25,24 @@ export function createRequiredLineSchema(maxLength = MAX_VALUE_LENGTH): z.ZodTyp
   return createLineSchema(maxLength).pipe(z.string().min(1, 'is required'));
 }
 
+/** NFKC converts full-width digits to ASCII. */
+const numberTextSchema = createRequiredLineSchema().transform((text) => text.normalize('NFKC'));
+
 function createWholeNumberSchema(maxValue: number, formatMessage: string): z.ZodType<number, string> {
   const rangeMessage = `must be from 1 to ${formatNumber(maxValue)}`;
   return z
     .string()
+    .refine((text) => !AMBIGUOUS_POINT_PATTERN.test(text), {
+      error: 'has a point that can mean thousands or decimals. Type a whole number without it',
+      abort: true,
+    })
     .regex(WHOLE_NUMBER_PATTERN, formatMessage)
     .transform((text) => Number(text.replaceAll(',', '')))
     .pipe(z.number().min(1, rangeMessage).max(maxValue, rangeMessage));
 }
 
 export function createCountSchema(maxCount: number): z.ZodType<number, string> {
-  return createRequiredLineSchema().pipe(
-    createWholeNumberSchema(maxCount, 'must be one whole number, such as 12'),
-  );
+  return numberTextSchema.pipe(createWholeNumberSchema(maxCount, 'must be one whole number, such as 12'));
 }
 
 /** Reads "8500", "₹8,500", "Rs. 8,500/-" and "1.8 lakh" as whole rupees. */
@@ -62,7 +68,7 @@ export function createDegreesSchema({
 }: CoordinateAxis): z.ZodType<number, string> {
   const rangeMessage = `must be inside India, from ${min} to ${max}`;
   const pattern = new RegExp(`^[+-]?\\d+([.,]\\d+)? ?°? ?${hemisphere}?$`, 'i');
-  return createRequiredLineSchema()
+  return numberTextSchema
     .pipe(z.string().regex(pattern, `must be in decimal degrees, such as ${example}`))
     .transform((text) => Number.parseFloat(text.replace(',', '.')))
     .pipe(z.number().min(min, rangeMessage).max(max, rangeMessage));
