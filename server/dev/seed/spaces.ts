@@ -1,8 +1,9 @@
 import type { Faker } from '@faker-js/faker';
+import { without } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
 import type { PlanOptions, Spaces } from '../../src/db/schema.js';
-import type { Amenity, SpaceType } from '../../src/modules/spaces/space.schemas.js';
+import { type Amenity, amenitySchema, type SpaceType } from '../../src/modules/spaces/space.schemas.js';
 import type { SeedCity } from './cities.js';
 import { getPhotoUrls, type PhotoUrls } from './photos.js';
 import { getSpaceName } from './spaceNames.js';
@@ -49,25 +50,9 @@ const OPENING_HOURS = [
   '7 am – 11 pm, every day',
 ];
 const BASIC_AMENITIES: Amenity[] = ['wifi', 'power_backup'];
-const OPTIONAL_AMENITIES: Amenity[] = [
-  'near_metro',
-  'meeting_rooms',
-  'tea_coffee',
-  'parking',
-  'access_24x7',
-  'air_conditioning',
-  'printing',
-  'reception',
-  'lockers',
-  'phone_booths',
-  'cafeteria',
-];
-const VIRTUAL_OFFICE_AMENITIES: Amenity[] = [
-  'meeting_rooms',
-  'reception',
-  'mail_handling',
-  'gst_registration',
-];
+const ADDRESS_AMENITIES: Amenity[] = ['mail_handling', 'gst_registration'];
+const OPTIONAL_AMENITIES = without(amenitySchema.options, ...BASIC_AMENITIES, ...ADDRESS_AMENITIES);
+const VIRTUAL_OFFICE_AMENITIES: Amenity[] = ['meeting_rooms', 'reception', ...ADDRESS_AMENITIES];
 
 export function getListingCode(spaceIndex: number): string {
   return `SAMPLE-${spaceIndex + 1}`;
