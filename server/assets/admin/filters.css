@@ -43,17 +43,18 @@
 
 .search-form {
   display: flex;
-  flex: 1 1 620px;
+  flex: auto;
   min-width: 0;
   flex-wrap: wrap;
   gap: 8px;
 
   input {
-    flex: 1 1 200px;
+    flex: auto;
+    width: 200px;
   }
 
   select {
-    width: 160px;
+    max-width: 224px;
   }
 }
 
@@ -89,6 +90,7 @@
   }
 
   .search-form select {
-    flex: 1 1 130px;
+    flex: auto;
+    max-width: none;
   }
 }

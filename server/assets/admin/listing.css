@@ -64,6 +64,7 @@
 }
 
 .cover-chip {
+  margin-left: 4px;
   background: var(--primary);
   color: var(--surface);
   font-size: 0.75rem;

@@ -48,14 +48,14 @@
 
 .operator-row {
   grid-template-columns: 3fr 3fr 2.5fr 140px;
+
+  .button.quiet {
+    margin-inline: -12px;
+  }
 }
 
 .review-row {
   grid-template-columns: 1fr 2.4fr 104px;
-
-  time {
-    white-space: nowrap;
-  }
 }
 
 .review-body p {
@@ -87,7 +87,8 @@
   display: flex;
   gap: 2px;
   color: var(--accent);
-  font-size: 0.8125rem;
+  /* Gives 16px icons. At a fractional size, the stars round to different widths. */
+  font-size: 0.8rem;
 }
 
 .pagination {

@@ -40,8 +40,9 @@ function ReviewItem({ review, filter }: { review: ModerationRow; filter: ReviewF
         <a class="row-title" href={getListingPath(review.spaceId)}>
           {review.spaceName}
         </a>
+        <p class="caption">{authorName}</p>
         <p class="caption">
-          {authorName} · <time datetime={reviewDate}>{formatDate(reviewDate)}</time>
+          <time datetime={reviewDate}>{formatDate(reviewDate)}</time>
         </p>
       </div>
       <div class="review-body">
