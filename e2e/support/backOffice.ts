@@ -20,7 +20,7 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
   }
 }
 
-function selectChoice(page: Page, name: string, label: string) {
+export function selectChoice(page: Page, name: string, label: string): Promise<string[]> {
   return page.getByRole('combobox', { name, exact: true }).selectOption({ label });
 }
 

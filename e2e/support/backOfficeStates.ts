@@ -7,6 +7,7 @@ import {
   LISTING_NAME,
   OPERATOR,
   requestAdminCode,
+  selectChoice,
   submitAdminCode,
   submitListing,
   submitOperator,
@@ -37,6 +38,13 @@ async function visitSignIn({ page, api, reportState }: StateVisitor) {
 async function visitOperators({ page, api, reportState }: StateVisitor) {
   await clickLink(page, 'Operators');
   await reportState('operators', 'New operator');
+  await page
+    .getByRole('link', { name: /^\d+ listings$/ })
+    .first()
+    .click();
+  await selectChoice(page, 'Type', 'Managed office');
+  await reportState('operator-listings', 'New listing');
+  await clickLink(page, 'Operators');
   await clickLink(page, 'New operator');
   await submitOperator(page, { ...OPERATOR, phone: '12345' });
   await reportState('operator-error', 'Phone must be an Indian mobile number');
@@ -86,7 +94,22 @@ async function visitLiveListing({ page, reportState }: StateVisitor) {
   await reportState('listing-paused', 'The listing is paused.');
   await clickLink(page, 'Edit details');
   await reportState('listing-edit', 'Save details');
+}
+
+async function visitExpiredSession({ page, api, reportState }: StateVisitor) {
+  await fillFields(page, { Capacity: '55' });
+  await executeSql(api.databaseUrl, 'delete from admin_sessions');
   await clickButton(page, 'Save details');
+  await reportState('session-expired', 'Sign in again to finish');
+  const [signInPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    clickLink(page, 'Sign in on a new tab'),
+  ]);
+  await submitAdminCode(signInPage, await requestAdminCode(signInPage, api));
+  await signInPage.waitForURL('**/admin/listings');
+  await signInPage.close();
+  await clickButton(page, 'Send again');
+  await reportState('listing-saved', '55 seats');
 }
 
 async function visitReviews({ page, reportState }: StateVisitor) {
@@ -128,6 +151,7 @@ const VISIT_STEPS = [
   visitOperators,
   visitDraft,
   visitLiveListing,
+  visitExpiredSession,
   visitReviews,
   visitDraftApproval,
   visitEmptyLists,
@@ -143,6 +167,7 @@ export async function visitBackOfficeStates(
   async function reportState(name: string, expectedText: string) {
     await expect(page.getByText(expectedText)).toBeVisible();
     await page.waitForLoadState();
+    await page.evaluate(() => document.fonts.ready);
     await onState(name);
   }
   for (const visitStep of VISIT_STEPS) await visitStep({ page, api, reportState });
