@@ -29,8 +29,8 @@ async function applySearchDefaults(user: Schema<'User'>): Promise<void> {
   if (!hasOtherCity && plan === defaultPlan) return;
 
   if (hasOtherCity) selectCity(await loadCity(defaultCityId));
-  selectPlan(defaultPlan);
-  showToast({ message: i18n.t('profile.defaults.applied') });
+  const isApplied = selectPlan(defaultPlan);
+  if (isApplied) showToast({ message: i18n.t('profile.defaults.applied') });
 }
 
 /** Calls `onReady` at most once per sign-in, and not if the user picks a city or plan first. */

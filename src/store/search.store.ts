@@ -1,4 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { ApiError } from '@/api/errors';
 import type { Schema } from '@/api/types';
+import { i18n } from '@/i18n';
 import type { Coordinates } from '@/platform';
 import { queryClient } from '@/query/queryClient';
 import {
@@ -9,6 +13,7 @@ import {
 } from '@/utils/search/searchFilters';
 
 import { createPersistedStore } from './persistedStore';
+import { showToast } from './toast.store';
 
 /** About 110 m, which matches the precision of a displayed distance. */
 const POSITION_DECIMAL_COUNT = 3;
@@ -63,30 +68,59 @@ export function selectCity(city: Schema<'City'>): void {
   }));
 }
 
-/** A budget is an amount per day or per month, so it does not carry over to the other plan. */
-export function selectPlan(plan: Schema<'Plan'>): void {
-  useSearchStore.setState(({ plan: previousPlan, filters }) => ({
+/** Every cached list, detail and comparison is keyed by the `PriceContext`, so it is fixed while offline. */
+function canApplySearch(plan: Schema<'Plan'>, { teamSize, budgetMinInr }: SearchFilters): boolean {
+  if (onlineManager.isOnline()) return true;
+
+  const { plan: currentPlan, filters } = useSearchStore.getState();
+  return plan === currentPlan && teamSize === filters.teamSize && budgetMinInr === filters.budgetMinInr;
+}
+
+/** Returns false, after a toast, when the change needs a connection. */
+export function selectPlan(plan: Schema<'Plan'>): boolean {
+  const { plan: previousPlan, filters } = useSearchStore.getState();
+  if (!canApplySearch(plan, filters)) {
+    showToast({ message: i18n.t(`discovery.planOffline.${plan}`) });
+    return false;
+  }
+
+  // A budget is an amount per day or per month, so it does not carry over to the other plan.
+  useSearchStore.setState({
     plan,
     filters: plan === previousPlan ? filters : { ...filters, ...CLEARED_FILTER_VALUES.budget },
-  }));
+  });
+  return true;
 }
 
 export function selectSort(sort: Schema<'SearchSort'>): void {
   useSearchStore.setState({ sort });
 }
 
-export function updateFilters(changes: Partial<SearchFilters>): void {
-  useSearchStore.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
-}
+/** Returns false, after a toast, when the change needs a connection. */
+export function replaceFilters(filters: SearchFilters): boolean {
+  if (!canApplySearch(useSearchStore.getState().plan, filters)) {
+    showToast({ message: i18n.t('discovery.filtersOffline') });
+    return false;
+  }
 
-export function replaceFilters(filters: SearchFilters): void {
   useSearchStore.setState({ filters });
+  return true;
 }
 
+export function updateFilters(changes: Partial<SearchFilters>): boolean {
+  return replaceFilters({ ...useSearchStore.getState().filters, ...changes });
+}
+
+/** Throws an `offline` ApiError when the change needs a connection. */
 export function replaceSearch(city: Schema<'City'>, snapshot: SearchSnapshot): void {
   const { plan, sort = 'relevance', budgetMinInr, budgetMaxInr, minRating } = snapshot;
   const { teamSize = MIN_TEAM_SIZE, localities = [], types = [], amenities = [] } = snapshot;
   const filters = { teamSize, budgetMinInr, budgetMaxInr, localities, types, amenities, minRating };
+  if (!canApplySearch(plan, filters)) {
+    const message = 'Cannot change plan, teamSize or budgetMinInr: the device is offline';
+    throw new ApiError({ code: 'offline', message });
+  }
+
   useSearchStore.setState({ city, plan, sort, filters });
 }
 

@@ -1,7 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { queryClient } from '@/query/queryClient';
 import {
   getDevicePosition,
   getSearchSnapshot,
+  replaceFilters,
   replaceSearch,
   selectCity,
   selectPlan,
@@ -9,6 +12,8 @@ import {
   updateFilters,
   useSearchStore,
 } from '@/store/search.store';
+import { useToastStore } from '@/store/toast.store';
+import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 
 import { BENGALURU, MUMBAI } from '../../dev/mock-api/records/discovery';
 
@@ -60,6 +65,41 @@ it('switches off every filter that a replacement search omits', () => {
     localities: [],
     types: ['hot_desk'],
     amenities: [],
+  });
+});
+
+describe('offline', () => {
+  beforeEach(() => onlineManager.setOnline(false));
+
+  it.each([
+    ['another plan', () => selectPlan('day')],
+    ['another team size', () => updateFilters({ teamSize: 4 })],
+    ['another minimum budget', () => updateFilters({ budgetMinInr: 20_000 })],
+    ['a reset of the filters', () => replaceFilters(DEFAULT_FILTERS)],
+  ])('rejects %s', (_title, changeSearch) => {
+    changeSearch();
+
+    expect(getSearchSnapshot()).toMatchObject({ plan: 'monthly', teamSize: 6, budgetMinInr: 10_000 });
+  });
+
+  it('explains a rejected team size', () => {
+    updateFilters({ teamSize: 4 });
+
+    expect(useToastStore.getState().toast?.message).toBe(
+      'Go online to see prices for another team size or budget.',
+    );
+  });
+
+  it('throws for a replacement search with other prices', () => {
+    expect(() => replaceSearch(MUMBAI, { cityId: 'mumbai', plan: 'day' })).toThrow(
+      expect.objectContaining({ code: 'offline' }),
+    );
+  });
+
+  it('accepts a filter that affects no price', () => {
+    updateFilters({ types: ['hot_desk'] });
+
+    expect(getFilters().types).toEqual(['hot_desk']);
   });
 });
 

@@ -24,18 +24,17 @@ export function Shortlist({ turn }: { turn: Schema<'AssistantTurn'> }): ReactEle
   const { plan, teamSize, budgetMinInr, budgetMaxInr } = parsedCriteria;
 
   /** Detail and Compare take their prices from the search store, and must agree with the cards. */
-  function applyPriceContext(): void {
-    selectPlan(plan);
-    updateFilters({ teamSize, budgetMinInr, budgetMaxInr });
+  function applyPriceContext(): boolean {
+    return selectPlan(plan) && updateFilters({ teamSize, budgetMinInr, budgetMaxInr });
   }
 
   function openDetail(space: Schema<'SpaceSummary'>): void {
-    applyPriceContext();
-    openSpace(space, { plan, teamSize, budgetMinInr });
+    if (applyPriceContext()) openSpace(space, { plan, teamSize, budgetMinInr });
   }
 
   function compareResults(): void {
-    applyPriceContext();
+    if (!applyPriceContext()) return;
+
     replaceCompareSet(results.map(({ space }) => space));
     navigation.navigate('Compare');
     if (results.length > MAX_COMPARE_COUNT) {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { useCompareStore } from '@/store/compare.store';
@@ -106,6 +107,16 @@ describe('Compare all', () => {
     await pressButton('Compare all');
 
     expect(await screen.findByText('Comparing the top 4 matches')).toBeOnTheScreen();
+  });
+
+  it('keeps the compare set offline when the turn has another plan', async () => {
+    await renderFiveResults();
+    await act(async () => selectPlan('day'));
+    act(() => onlineManager.setOnline(false));
+
+    await pressButton('Compare all');
+
+    expect(useCompareStore.getState().entries).toEqual([]);
   });
 
   it('is absent for a single result', async () => {

@@ -88,6 +88,17 @@ it('keeps the cached totals when the other plan is pressed offline', async () =>
   expect(screen.getByText('₹10,030')).toBeOnTheScreen();
 });
 
+it('keeps the team size of the cached totals when it is changed offline', async () => {
+  updateFilters({ teamSize: 4 });
+  const { services, table } = await renderComparison();
+  act(() => services.network.setOnline(false));
+
+  await act(async () => updateFilters({ teamSize: 6 }));
+
+  expect(table).toBeOnTheScreen();
+  expect(screen.getByText('2 spaces for 4')).toBeOnTheScreen();
+});
+
 it('shows no total for an office that does not seat the team', async () => {
   const planOptions = [{ ...CABIN, teamTotalInr: null, teamTotalWithGstInr: null }];
 

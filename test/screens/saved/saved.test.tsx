@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '@/api/types';
+import { updateFilters } from '@/store/search.store';
 
 import { buildUser } from '../../../dev/mock-api/records/auth';
 import { pressButton, pressControl } from '../../support/interactions';
@@ -68,6 +69,15 @@ describe('list', () => {
     await pressControl('radio', 'Day');
 
     expect(screen.getByText('Go online to see day prices.')).toBeOnTheScreen();
+    expect(screen.getByText('₹8,500 /month')).toBeOnTheScreen();
+  });
+
+  it('keeps the cached spaces when the team size is changed offline', async () => {
+    const { services } = await renderSavedSpace();
+    act(() => services.network.setOnline(false));
+
+    await act(async () => updateFilters({ teamSize: 6 }));
+
     expect(screen.getByText('₹8,500 /month')).toBeOnTheScreen();
   });
 });
