@@ -18,7 +18,10 @@ import { describeReplyTime } from '@/utils/spaces/replyTime';
 export function EnquirySentScreen({ navigation, route }: RootScreenProps<'EnquirySent'>): ReactElement {
   const { t } = useTranslation();
   const { data: enquiry } = useEnquiry(route.params.enquiryId);
-  const { mutate: openMyEnquiries, isPending: isOpening } = useOpenMyEnquiries(enquiry?.space.cityId);
+  const { mutate: openMyEnquiries, isPending: isOpening } = useOpenMyEnquiries(
+    'seeker',
+    enquiry?.space.cityId,
+  );
 
   return (
     <Screen>
