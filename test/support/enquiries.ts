@@ -1,7 +1,8 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Schema } from '@/api/types';
 import { invalidateEnquiries } from '@/hooks/enquiries/enquiryKeys';
+import { queryClient } from '@/query/queryClient';
 
 import { buildUser } from '../../dev/mock-api/records/auth';
 import { addEnquiry, addMessage } from '../../dev/mock-api/records/enquiries';
@@ -25,6 +26,12 @@ export function createThreadEntry(enquiry: Schema<'Enquiry'>, overrides: Partial
 /** Does what the realtime listener does on a socket event. */
 export async function emitEnquiryChange(enquiry: Schema<'Enquiry'>) {
   await act(() => invalidateEnquiries(enquiry.id));
+}
+
+/** Resolves once the socket has connected and the refetch that follows has settled. */
+export async function waitForSocket(): Promise<void> {
+  await waitFor(() => expect(mockApi.listRequests('GET /pushes')).toHaveLength(1));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 export async function renderThread(enquiry: Schema<'Enquiry'>, user = buildUser()) {

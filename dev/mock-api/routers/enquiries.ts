@@ -22,6 +22,16 @@ function filterEnquiries(records: MockRecords, query: Request['query']): Schema<
     .filter(({ needsReply }) => !query.needsReply || needsReply);
 }
 
+/** Newest first. The cursor is a sequence, because a new message would shift an index. */
+function buildMessagePage(
+  messages: Schema<'EnquiryMessage'>[],
+  { cursor, limit }: Request['query'],
+): Schema<'EnquiryMessagePage'> {
+  const olderMessages = messages.filter(({ sequence }) => sequence < Number(cursor ?? Infinity));
+  const { items, nextCursor } = buildPage(olderMessages.reverse(), { limit });
+  return { items, nextCursor: nextCursor && String(items.at(-1)?.sequence) };
+}
+
 function sumUnreadCounts(enquiries: Schema<'Enquiry'>[]): number {
   return enquiries.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
 }
@@ -73,7 +83,7 @@ export function createEnquiriesRouter(records: MockRecords): Router {
     '/enquiries/:id/messages',
     ({ params, query }, response: Response<Schema<'EnquiryMessagePage'>>) => {
       const messages = records.messages.filter(({ enquiryId }) => enquiryId === params.id);
-      response.json(buildPage(messages.reverse(), query));
+      response.json(buildMessagePage(messages, query));
     },
   );
 

@@ -23,7 +23,7 @@ interface ThreadListProps {
 
 /** Inverted, so that neither an older page nor the keyboard moves the newest message off the composer. */
 export function ThreadList({ enquiry, listRef }: ThreadListProps): ReactElement {
-  const messagesQuery = useMessages(enquiry.id);
+  const messagesQuery = useMessages(enquiry);
   const rows = useThreadRows(enquiry, messagesQuery);
   const requestOlderMessages = useOlderMessages(messagesQuery, enquiry.readSequence + 1);
   useMarkThreadRead(enquiry, messagesQuery.data?.at(-1)?.sequence ?? 0);

@@ -1,17 +1,21 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '@/api/types';
-import { queryClient } from '@/query/queryClient';
 
-import { createEnquiry, createThreadEntry, listMessageBodies, renderThread } from '../../support/enquiries';
+import {
+  createEnquiry,
+  createThreadEntry,
+  listMessageBodies,
+  renderThread,
+  waitForSocket,
+} from '../../support/enquiries';
 import { mockApi } from '../../support/mockApi';
 
 /** Defers every later refetch, so that only the socket can add a message. */
 async function renderConnectedThread() {
   const enquiry = createEnquiry({ message: 'First' });
   await renderThread(enquiry);
-  await waitFor(() => expect(mockApi.listRequests('GET /pushes')).toHaveLength(1));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForSocket();
   return { enquiry, releaseRefetch: mockApi.deferResponse('GET /enquiries/:id/messages') };
 }
 
