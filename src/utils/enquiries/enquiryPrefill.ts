@@ -1,5 +1,7 @@
+import { isSaturday } from 'date-fns/isSaturday';
+
 import type { Schema } from '@/api/types';
-import { addToCalendarDate, getTodayInIndia } from '@/utils/date';
+import { addToCalendarDate, getTodayInIndia, parseCalendarDate } from '@/utils/date';
 import { formatPhoneNumber } from '@/utils/phone';
 import { findPlanOption } from '@/utils/spaces/planOptions';
 
@@ -13,6 +15,11 @@ interface PrefillSources {
   previousEnquiry?: Schema<'Enquiry'>;
   /** What the user typed in the thread of `previousEnquiry` and could not send. */
   unsentText?: string;
+}
+
+/** Returns the first date after `today` that is not a Sunday. */
+function getDefaultStartDate(today: string): string {
+  return addToCalendarDate(today, { days: isSaturday(parseCalendarDate(today)) ? 2 : 1 });
 }
 
 /** A previous enquiry takes precedence over the search and the profile, wherever it is still valid. */
@@ -29,7 +36,7 @@ export function buildInitialValues(sources: PrefillSources): EnquiryFormValues {
     planOptionId: option?.id ?? '',
     teamSize: searchTeamSize,
     duration: 1,
-    startDate: addToCalendarDate(today, { days: 1 }),
+    startDate: getDefaultStartDate(today),
     message: '',
     contactName: user?.name ?? '',
     contactPhone: formatPhoneNumber(previousEnquiry?.contactPhone ?? user?.phone ?? ''),

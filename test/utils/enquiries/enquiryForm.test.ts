@@ -17,13 +17,27 @@ const VALUES: EnquiryFormValues = {
   contactPhone: '+919876543210',
 };
 
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('the default start date', () => {
+  it.each([
+    ['Saturday on a Friday', '2027-01-08T18:29:00Z', '2027-01-09'],
+    ['Monday on a Saturday', '2027-01-08T18:30:00Z', '2027-01-11'],
+    ['Monday on a Sunday', '2027-01-10T06:00:00Z', '2027-01-11'],
+  ])('is %s in India', (_title, now, expectedDate) => {
+    jest.useFakeTimers({ now: new Date(now) });
+
+    const { startDate } = buildInitialValues({ space: SPACE, user: null, searchTeamSize: 1 });
+
+    expect(startDate).toBe(expectedDate);
+  });
+});
+
 describe('at 00:30 on 9 January 2027 in India', () => {
   beforeEach(() => {
     jest.useFakeTimers({ now: new Date('2027-01-08T19:00:00Z') });
-  });
-
-  afterEach(() => {
-    jest.useRealTimers();
   });
 
   describe('createEnquirySchema', () => {
@@ -62,7 +76,7 @@ describe('at 00:30 on 9 January 2027 in India', () => {
   describe('buildInitialValues from a previous enquiry', () => {
     it.each([
       ['keeps a future start date', { startDate: '2027-02-01' }, { startDate: '2027-02-01' }],
-      ['replaces a past start date with tomorrow', { startDate: '2027-01-08' }, { startDate: '2027-01-10' }],
+      ['replaces a past start date', { startDate: '2027-01-08' }, { startDate: '2027-01-11' }],
       ['replaces an archived option', { planOptionId: 'archived' }, { planOptionId: 'desk' }],
       ['resets a duration of another plan', { plan: 'day', duration: 20 }, { duration: 1 }],
     ] as const)('%s', (_title, overrides, expectedValues) => {
