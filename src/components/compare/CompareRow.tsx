@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
@@ -8,7 +9,7 @@ import type { CompareWidths } from '@/utils/compare/compareWidths';
 
 export interface CompareLayout extends CompareWidths {
   spaces: Schema<'SpaceSummary'>[];
-  scrollX: Animated.Value;
+  scrollX: SharedValue<number>;
 }
 
 interface CompareRowProps {
@@ -23,12 +24,11 @@ interface CompareRowProps {
 export function CompareRow({ layout, label, background, renderCell }: CompareRowProps): ReactElement {
   const { spaces, labelWidth, columnWidth, scrollX } = layout;
   const backgroundColor = colors[background];
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
 
   return (
     <View style={[styles.row, { backgroundColor }]}>
-      <Animated.View
-        style={[styles.label, { width: labelWidth, backgroundColor, transform: [{ translateX: scrollX }] }]}
-      >
+      <Animated.View style={[styles.label, { width: labelWidth, backgroundColor }, offsetStyle]}>
         <Typography variant="small" color="textSecondary">
           {label}
         </Typography>

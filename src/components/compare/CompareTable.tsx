@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -21,7 +22,8 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
   const fontScale = useFontScale();
   const isOffline = useIsOffline();
   const startEnquiry = useStartEnquiry();
-  const [scrollX] = useState(() => new Animated.Value(0));
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
 
   const { labelWidth, columnWidth } = calculateCompareWidths(spaces.length, width, fontScale);
   const layout: CompareLayout = { spaces, labelWidth, columnWidth, scrollX };
@@ -34,9 +36,7 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
       snapToInterval={columnWidth}
       decelerationRate="fast"
       scrollEventThrottle={1}
-      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-        useNativeDriver: true,
-      })}
+      onScroll={handleScroll}
     >
       <View style={{ width: labelWidth + columnWidth * spaces.length }}>
         <CompareRow
