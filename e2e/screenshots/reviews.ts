@@ -1,17 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { clickButton, getField } from '../support/enquiries';
+import { clickButton, getField, openThread } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';
 import { createEligibleReviewer, getTopSpace, openSpace } from '../support/spaces';
 import type { TestApi } from '../support/TestApi';
 
 const REVIEWS_URL_PATTERN = /\/reviews$/;
+const SPACE_URL_PATTERN = /\/spaces\/[^/]+\?/;
 
 async function openReviews(page: Page, api: TestApi) {
   const space = await getTopSpace(api);
   await openSpace(page, api, space.id);
   await clickButton(page, `See all ${space.ratingCount}`);
+}
+
+/** From a thread, the form opens before its space is cached. */
+async function openReviewFormFromThread(page: Page, api: TestApi) {
+  const { session, enquiry } = await createEligibleReviewer(api);
+  await openThread(page, api, session, enquiry.id);
+  await clickButton(page, 'Enquiry options');
+  await clickButton(page, 'Write a review');
 }
 
 test('all reviews', async ({ page, api }) => {
@@ -56,4 +65,18 @@ test('review form', async ({ page, api }) => {
   await clickButton(page, 'Post review');
   await expect(page.getByText(/can’t reach Deskari/)).toBeVisible();
   await captureScreen(page, 'review-form-failed');
+});
+
+test('review form while loading', async ({ page, api }) => {
+  await page.route(SPACE_URL_PATTERN, () => undefined);
+  await openReviewFormFromThread(page, api);
+  await expect(page.getByRole('heading', { name: 'Write a review' })).toBeVisible();
+  await captureScreen(page, 'review-form-loading');
+});
+
+test('review form that fails to load', async ({ page, api }) => {
+  await page.route(SPACE_URL_PATTERN, (route) => route.abort());
+  await openReviewFormFromThread(page, api);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'review-form-error');
 });

@@ -43,7 +43,7 @@ export async function createEligibleReviewer(api: TestApi) {
   const session = await api.signIn();
   const enquiry = await createEnquiry(api, session);
   await postMessage(api, await api.signInAsSeeded('operator'), enquiry.id, 'Yes, we have parking.');
-  return { session, space: await getOperatorSpace(api) };
+  return { session, enquiry, space: await getOperatorSpace(api) };
 }
 
 export async function pauseSpace(api: TestApi, spaceId: string) {
