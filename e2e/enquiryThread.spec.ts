@@ -1,5 +1,5 @@
-import type { Route } from '@playwright/test';
-import { addDays } from 'date-fns';
+import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns';
 
 import {
   clickButton,
@@ -12,6 +12,14 @@ import {
   sendMessage,
 } from './support/enquiries';
 import { expect, test } from './support/fixtures';
+
+/** Keeps the requests that match `urlPattern` pending until the returned function is called. */
+async function deferRequests(page: Page, urlPattern: string) {
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
 
 test('a reply from the operator’s inbox reaches the open thread without a refresh', async ({
   page,
@@ -48,7 +56,8 @@ test('an enquiry without a reply shows Expired after 14 days', async ({ page, is
   await openEnquiriesTab(page, api, seeker);
   await expect(page.getByTestId('enquiry-card')).toContainText('Sent');
 
-  await api.setClock(addDays(enquiry.createdAt, 14));
+  // `addDays` would be an hour short across a daylight saving change in this machine's time zone.
+  await api.setClock(addHours(enquiry.createdAt, 14 * 24));
 
   await expect(page.getByTestId('enquiry-card')).toContainText('Expired');
 });
@@ -113,9 +122,8 @@ test('an older page loads without moving the messages on screen', async ({ page,
     await postMessage(api, operator, enquiry.id, `Answer ${index}`);
     await postMessage(api, seeker, enquiry.id, `Question ${index}`);
   }
-  const olderPageRoute = new Promise<Route>(
-    (resolve) => void page.route('**/messages?cursor=*', resolve, { times: 1 }),
-  );
+  // A socket event restarts the request, so there can be several.
+  const releaseOlderPage = await deferRequests(page, '**/messages?cursor=*');
   await openThread(page, api, seeker, enquiry.id);
   const anchorMessage = getVisibleText(page, 'Answer 4');
   await expect(async () => {
@@ -124,7 +132,7 @@ test('an older page loads without moving the messages on screen', async ({ page,
   }).toPass();
   const anchorBounds = await anchorMessage.boundingBox();
 
-  await (await olderPageRoute).continue();
+  releaseOlderPage();
 
   await expect(getVisibleText(page, 'Is there parking?')).toBeAttached();
   expect(await anchorMessage.boundingBox()).toEqual(anchorBounds);

@@ -133,7 +133,8 @@ test.describe('when the server is unreachable', () => {
 
     await page.unrouteAll();
 
-    await expect(getBanner(page)).toBeHidden();
+    // The app polls an unreachable server every 10 seconds, which is most of the default timeout.
+    await expect(getBanner(page)).toBeHidden({ timeout: 30_000 });
   });
 });
 

@@ -1,19 +1,16 @@
-import type { Schema } from '@/api/types';
-
 import { openResults } from './support/discovery';
 import { expect, test } from './support/fixtures';
+import { listSpaces } from './support/spaces';
 
-const SCROLL_DISTANCE = 700;
+const PAGE_SIZE = 20;
 
 test('appends the second page as the list scrolls', async ({ page, api }) => {
-  const { items } = await api.request<Schema<'SearchPage'>>('GET', '/spaces?cityId=bengaluru&limit=22');
-  const secondPageCard = page.getByRole('checkbox', { name: `Compare ${items[21]?.name}` });
   await openResults(page, api);
 
-  await page.getByTestId('results-list').hover();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, SCROLL_DISTANCE);
-    await expect(secondPageCard).toBeVisible({ timeout: 1_000 });
-  }).toPass({ intervals: [0] });
+  // The list renders only the cards near the viewport, so each card is scrolled to in turn.
+  for (const { name } of await listSpaces(api, PAGE_SIZE + 2)) {
+    const checkbox = page.getByRole('checkbox', { name: `Compare ${name}`, exact: true });
+    await checkbox.evaluate((element) => element.scrollIntoView());
+    await expect(checkbox).toBeInViewport();
+  }
 });

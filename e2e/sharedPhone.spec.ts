@@ -67,7 +67,11 @@ test('an offline sign-out revokes its token on a later reconnect', async ({ page
 });
 
 test('signing out closes the socket', async ({ page, api }) => {
-  const socketOpening = page.waitForEvent('websocket', (socket) => socket.url().includes('/socket.io/'));
+  // This wait spans the page load, so only the test's timeout bounds it.
+  const socketOpening = page.waitForEvent('websocket', {
+    predicate: (socket) => socket.url().includes('/socket.io/'),
+    timeout: 0,
+  });
   await storeAccountOnPhone(page, api);
   const socket = await socketOpening;
 
