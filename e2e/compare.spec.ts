@@ -1,24 +1,14 @@
-import type { Page } from '@playwright/test';
-
-import type { Schema } from '@/api/types';
-
-import { openResults } from './support/discovery';
+import { openResults, selectForCompare } from './support/discovery';
 import { clickButton } from './support/enquiries';
 import { expect, test } from './support/fixtures';
 import { listSpaces } from './support/spaces';
-
-async function selectSpaces(page: Page, spaces: Schema<'SpaceSummary'>[]) {
-  for (const { name } of spaces) {
-    await page.getByRole('checkbox', { name: `Compare ${name}`, exact: true }).click();
-  }
-}
 
 test('rejects a fifth space with a toast, leaving the compare set unchanged', async ({ page, api }) => {
   const spaces = await listSpaces(api, 5);
   const expectedNames = spaces.slice(0, 4).map(({ name }) => name);
   await openResults(page, api);
 
-  await selectSpaces(page, spaces);
+  await selectForCompare(page, spaces);
 
   await expect(page.getByText('Compare holds up to 4')).toBeVisible();
   await clickButton(page, 'Compare');
@@ -27,7 +17,7 @@ test('rejects a fifth space with a toast, leaving the compare set unchanged', as
 
 test('keeps the row labels in view when the columns scroll', async ({ page, api }) => {
   await openResults(page, api);
-  await selectSpaces(page, await listSpaces(api, 4));
+  await selectForCompare(page, await listSpaces(api, 4));
   await clickButton(page, 'Compare');
 
   await page.getByTestId('compare-column-name').last().scrollIntoViewIfNeeded();
@@ -38,7 +28,7 @@ test('keeps the row labels in view when the columns scroll', async ({ page, api 
 
 test('opens the table without an animation warning', async ({ page, api }) => {
   await openResults(page, api);
-  await selectSpaces(page, await listSpaces(api, 2));
+  await selectForCompare(page, await listSpaces(api, 2));
 
   await clickButton(page, 'Compare');
 

@@ -1,21 +1,18 @@
 import { openApp } from './support/app';
-import { insertSpaces, type TestSpace } from './support/catalogue';
-import { fillTeamFilters, FRESH_INSTALL } from './support/discovery';
+import { buildOption, insertSpaces, type TestSpace } from './support/catalogue';
+import { fillTeamFilters, FRESH_INSTALL, selectForCompare } from './support/discovery';
 import { expect, test } from './support/fixtures';
 
 // The seed leaves this city empty, so the spaces below are its whole catalogue.
 const CITY_ID = 'tiruchirappalli';
-const VENUE = { capacityMax: 40, lat: 10.8, lon: 78.7 };
+const VENUE = { lat: 10.8, lon: 78.7 };
 const SPACES: TestSpace[] = [
   {
     ...VENUE,
     name: 'Desks and Offices',
-    planOptions: [
-      { plan: 'monthly', seats: 1, priceInr: 7_000 },
-      { plan: 'monthly', seats: 8, priceInr: 55_000 },
-    ],
+    planOptions: [buildOption('monthly', 7_000), buildOption('monthly', 55_000, { seats: 8 })],
   },
-  { ...VENUE, name: 'Desks Only', planOptions: [{ plan: 'monthly', seats: 1, priceInr: 9_000 }] },
+  { ...VENUE, name: 'Desks Only', planOptions: [buildOption('monthly', 9_000)] },
 ];
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: VENUE.lat, longitude: VENUE.lon } });
@@ -35,8 +32,7 @@ for (const { budgetMin, expectedTotals } of [
     await page.getByRole('button', { name: 'All spaces' }).click();
     await fillTeamFilters(page, { teamSize: '6', budgetMin, budgetMax: '60,000' });
     await page.getByRole('button', { name: 'Show 2 spaces' }).click();
-    await page.getByRole('checkbox', { name: 'Compare Desks and Offices' }).click();
-    await page.getByRole('checkbox', { name: 'Compare Desks Only' }).click();
+    await selectForCompare(page, SPACES);
     // The columns start from the cards' summaries, so the assertion must follow their own requests.
     const summaryResponse = page.waitForResponse(
       async (response) =>

@@ -1,4 +1,5 @@
 import { openApp } from './support/app';
+import { FRESH_INSTALL } from './support/discovery';
 import {
   clickButton,
   fillEnquiryForm,
@@ -12,7 +13,7 @@ import { generateEmail } from './support/TestApi';
 
 test('a new guest gets a reply to a first enquiry', async ({ page, secondPage, api }) => {
   await test.step('the guest opens a space in a chosen city', async () => {
-    await openApp(page, api, { stores: { search: {} } });
+    await openApp(page, api, FRESH_INSTALL);
     await clickButton(page, 'Choose a city');
     await page.getByRole('radio', { name: /Bengaluru/ }).click();
     await clickButton(page, 'Coworking');

@@ -1,4 +1,5 @@
 import { openApp } from './support/app';
+import { FRESH_INSTALL } from './support/discovery';
 import {
   clickButton,
   createEnquiry,
@@ -9,8 +10,6 @@ import {
 import { expect, test } from './support/fixtures';
 import { signInOnScreen } from './support/signIn';
 import { generateEmail } from './support/TestApi';
-
-const FRESH_INSTALL = { stores: { search: {} } };
 
 test('a thread link on a fresh install opens the thread after Sign in', async ({ page, api }) => {
   const email = generateEmail();

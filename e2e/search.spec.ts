@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
-import { insertSpaces, type TestSpace } from './support/catalogue';
+import { buildOption, insertSpaces, type TestSpace } from './support/catalogue';
 import { fillTeamFilters, getPins, panMap, showMap } from './support/discovery';
 import { expect, test } from './support/fixtures';
 
@@ -11,49 +11,31 @@ const GWALIOR = { id: 'gwalior', name: 'Gwalior' };
 const SPACES: TestSpace[] = [
   {
     name: 'Budget Desks',
-    capacityMax: 40,
     lat: 26.2,
     lon: 78.15,
-    planOptions: [
-      { plan: 'monthly', seats: 1, priceInr: 10_000 },
-      { plan: 'day', seats: 1, priceInr: 600 },
-    ],
+    planOptions: [buildOption('monthly', 10_000), buildOption('day', 600)],
   },
-  {
-    name: 'Premium Desks',
-    capacityMax: 40,
-    lat: 26.2,
-    lon: 78.25,
-    planOptions: [{ plan: 'monthly', seats: 1, priceInr: 10_001 }],
-  },
+  { name: 'Premium Desks', lat: 26.2, lon: 78.25, planOptions: [buildOption('monthly', 10_001)] },
   {
     name: 'Small Room',
     capacityMax: 5,
     lat: 26.25,
     lon: 78.25,
-    planOptions: [{ plan: 'monthly', seats: 1, priceInr: 4_000 }],
+    planOptions: [buildOption('monthly', 4_000)],
   },
   {
     name: 'Large Office',
-    capacityMax: 40,
     lat: 26.25,
     lon: 78.15,
-    planOptions: [{ plan: 'monthly', seats: 8, priceInr: 58_000 }],
+    planOptions: [buildOption('monthly', 58_000, { seats: 8 })],
   },
   {
     name: 'Small Office',
-    capacityMax: 40,
     lat: 26.22,
     lon: 78.25,
-    planOptions: [{ plan: 'monthly', seats: 4, priceInr: 30_000 }],
+    planOptions: [buildOption('monthly', 30_000, { seats: 4 })],
   },
-  {
-    name: 'Day Lounge',
-    capacityMax: 40,
-    lat: 26.22,
-    lon: 78.2,
-    planOptions: [{ plan: 'day', seats: 1, priceInr: 300 }],
-  },
+  { name: 'Day Lounge', lat: 26.22, lon: 78.2, planOptions: [buildOption('day', 300)] },
 ];
 
 function getCards(page: Page) {

@@ -1,4 +1,4 @@
-import { openResults } from './support/discovery';
+import { getCompareCheckbox, openResults } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { listSpaces } from './support/spaces';
 
@@ -9,7 +9,7 @@ test('appends the second page as the list scrolls', async ({ page, api }) => {
 
   // The list renders only the cards near the viewport, so each card is scrolled to in turn.
   for (const { name } of await listSpaces(api, PAGE_SIZE + 2)) {
-    const checkbox = page.getByRole('checkbox', { name: `Compare ${name}`, exact: true });
+    const checkbox = getCompareCheckbox(page, name);
     await checkbox.evaluate((element) => element.scrollIntoView());
     await expect(checkbox).toBeInViewport();
   }

@@ -1,12 +1,10 @@
-import { openResults } from './support/discovery';
+import { openResults, selectForCompare } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { listSpaces, openSavedTab, signInWithSavedSpaces } from './support/spaces';
 
 test('passes a tap on a toast to the control beneath it', async ({ page, api }) => {
   await openResults(page, api);
-  for (const { name } of await listSpaces(api, 5)) {
-    await page.getByRole('checkbox', { name: `Compare ${name}`, exact: true }).click();
-  }
+  await selectForCompare(page, await listSpaces(api, 5));
 
   // `force` skips Playwright's check that the toast itself receives the click.
   await page.getByText('Compare holds up to 4').click({ force: true });

@@ -2,8 +2,8 @@ import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { insertSpaces, type TestSpace } from '../support/catalogue';
-import { getPins, showMap } from '../support/discovery';
+import { buildOption, insertSpaces, type TestSpace } from '../support/catalogue';
+import { getPins, selectForCompare, showMap } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
 
 const CITY = { id: 'chhatrapati-sambhajinagar', name: 'Chhatrapati Sambhajinagar' };
@@ -13,14 +13,14 @@ const SPACES: TestSpace[] = [
     capacityMax: 1_200,
     lat: 19.85,
     lon: 75.33,
-    planOptions: [{ plan: 'monthly', seats: 1, priceInr: 24_500 }],
+    planOptions: [buildOption('monthly', 24_500)],
   },
   {
     name: 'Shivchhatrapati Entrepreneurship Hub, North Tower',
     capacityMax: 600,
     lat: 19.9,
     lon: 75.35,
-    planOptions: [{ plan: 'monthly', seats: 500, priceInr: 8_250_000 }],
+    planOptions: [buildOption('monthly', 8_250_000, { seats: 500 })],
   },
 ];
 
@@ -32,7 +32,7 @@ test('long names with large amounts', async ({ page, api }) => {
   await captureScreen(page, 'home-long-content');
 
   await page.getByRole('button', { name: 'All spaces' }).click();
-  for (const { name } of SPACES) await page.getByRole('checkbox', { name: `Compare ${name}` }).click();
+  await selectForCompare(page, SPACES);
   await captureScreen(page, 'results-long-content');
 
   await page.getByRole('button', { name: 'Compare', exact: true }).click();

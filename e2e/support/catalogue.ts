@@ -1,15 +1,16 @@
-import { Client } from 'pg';
-
 import type { Schema } from '@/api/types';
 
+import { executeSql } from './serverProcess';
 import type { TestApi } from './TestApi';
+
+type TestPlanOption = Pick<Schema<'PlanOption'>, 'plan' | 'seats' | 'priceInr'>;
 
 export interface TestSpace {
   name: string;
-  capacityMax: number;
+  capacityMax?: number;
   lat: number;
   lon: number;
-  planOptions: Pick<Schema<'PlanOption'>, 'plan' | 'seats' | 'priceInr'>[];
+  planOptions: TestPlanOption[];
 }
 
 const INSERT_SPACE_SQL = `
@@ -23,12 +24,14 @@ const INSERT_SPACE_SQL = `
   select space.id, option.*, 'Seats ' || option.seats, false
   from space, json_to_recordset($6) as option(plan plan, seats integer, "priceInr" integer)`;
 
+export function buildOption(plan: Schema<'Plan'>, priceInr: number, { seats = 1 } = {}): TestPlanOption {
+  return { plan, seats, priceInr };
+}
+
 /** The public API cannot create listings, so this writes to the server's database. */
 export async function insertSpaces(api: TestApi, cityId: string, spaces: TestSpace[]) {
-  const client = new Client(api.databaseUrl);
-  await client.connect();
-  for (const { name, capacityMax, lat, lon, planOptions } of spaces) {
-    await client.query(INSERT_SPACE_SQL, [cityId, name, capacityMax, lat, lon, JSON.stringify(planOptions)]);
+  for (const { name, capacityMax = 40, lat, lon, planOptions } of spaces) {
+    const values = [cityId, name, capacityMax, lat, lon, JSON.stringify(planOptions)];
+    await executeSql(api.databaseUrl, INSERT_SPACE_SQL, values);
   }
-  await client.end();
 }

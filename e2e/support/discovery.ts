@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/search/searchFilters';
 
@@ -21,6 +21,14 @@ export async function fillTeamFilters(page: Page, { teamSize = '1', budgetMin = 
   await page.getByRole('textbox', { name: 'Team size' }).fill(teamSize);
   await page.getByRole('textbox', { name: 'Minimum' }).fill(budgetMin);
   await page.getByRole('textbox', { name: 'Maximum' }).fill(budgetMax);
+}
+
+export function getCompareCheckbox(page: Page, spaceName: string): Locator {
+  return page.getByRole('checkbox', { name: `Compare ${spaceName}`, exact: true });
+}
+
+export async function selectForCompare(page: Page, spaces: { name: string }[]): Promise<void> {
+  for (const { name } of spaces) await getCompareCheckbox(page, name).click();
 }
 
 export function getPins(page: Page) {

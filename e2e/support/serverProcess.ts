@@ -23,10 +23,10 @@ function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-export async function executeSql(databaseUrl: string, statement: string) {
+export async function executeSql(databaseUrl: string, statement: string, values?: unknown[]) {
   const client = new Client(databaseUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  await client.query(statement, values).finally(() => client.end());
 }
 
 async function isHealthy(url: string) {

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { Client } from 'pg';
 
 import type { Schema } from '@/api/types';
 import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
@@ -7,6 +6,7 @@ import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 import { BENGALURU } from '../../dev/mock-api/records/discovery';
 import { openApp, type OpenAppOptions } from './app';
 import { createEnquiry, getOperatorSpace, postMessage } from './enquiries';
+import { executeSql } from './serverProcess';
 import type { Session, TestApi } from './TestApi';
 
 export const TEAM_OF_SIX_SEARCH = { city: BENGALURU, filters: { ...DEFAULT_FILTERS, teamSize: 6 } };
@@ -47,11 +47,5 @@ export async function createEligibleReviewer(api: TestApi) {
 }
 
 export async function pauseSpace(api: TestApi, spaceId: string) {
-  const client = new Client(api.databaseUrl);
-  await client.connect();
-  try {
-    await client.query("update spaces set status = 'paused' where id = $1", [spaceId]);
-  } finally {
-    await client.end();
-  }
+  await executeSql(api.databaseUrl, "update spaces set status = 'paused' where id = $1", [spaceId]);
 }
