@@ -125,11 +125,11 @@ test('an older page loads without moving the messages on screen', async ({ page,
   // A socket event restarts the request, so there can be several.
   const releaseOlderPage = await deferRequests(page, '**/messages?cursor=*');
   await openThread(page, api, seeker, enquiry.id);
+  // The list renders its rows in batches. 'Answer 4' is the oldest message of the newest page.
+  for (let index = 28; index >= 4; index -= 1) {
+    await getVisibleText(page, `Answer ${index}`).scrollIntoViewIfNeeded();
+  }
   const anchorMessage = getVisibleText(page, 'Answer 4');
-  await expect(async () => {
-    await page.getByTestId('thread-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(anchorMessage).toBeInViewport({ timeout: 500 });
-  }).toPass();
   const anchorBounds = await anchorMessage.boundingBox();
 
   releaseOlderPage();

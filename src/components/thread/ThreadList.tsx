@@ -56,6 +56,8 @@ export function ThreadList({ enquiry, listRef }: ThreadListProps): ReactElement 
       initialNumToRender={Math.max(MIN_INITIAL_ROW_COUNT, dividerIndex + 1)}
       onScrollToIndexFailed={scrollToDivider}
       onEndReached={requestOlderMessages}
+      // The default is 2 pixels, which shows the skeletons without requesting their page.
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={{
         minIndexForVisible: 0,
         autoscrollToTopThreshold: isScrollPending ? undefined : AUTOSCROLL_THRESHOLD,
