@@ -1,6 +1,8 @@
 import type { Schema } from '@/api/types';
 
+import { clickTab } from './support/account';
 import { openApp } from './support/app';
+import { fillTeamFilters } from './support/discovery';
 import { clickButton } from './support/enquiries';
 import { expect, test } from './support/fixtures';
 import { restartOffline, waitUntilStored } from './support/offline';
@@ -15,7 +17,7 @@ test('completes a guest’s Save after sign-in', async ({ page, api }) => {
   await clickButton(page, `Save ${space.name}`);
   await signInOnScreen(page, api);
   await clickButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await clickTab(page, 'Saved');
 
   await expect(page.getByTestId('saved-list')).toContainText(space.name);
 });
@@ -29,11 +31,23 @@ test.describe('after a cold start offline', () => {
     await expect(page.getByTestId('saved-list')).toBeVisible();
     await waitUntilStored(page, 'savedAt');
     await restartOffline(page, api);
-    await page.getByRole('tab', { name: 'Saved' }).click();
+    await clickTab(page, 'Saved');
   });
 
   test('lists saved spaces from the cache under the offline banner', async ({ page }) => {
     await expect(page.getByRole('alert')).toContainText('You’re offline. Showing what you last loaded.');
+    await expect(page.getByTestId('saved-list')).toContainText(space.name);
+  });
+
+  test('keeps the saved spaces when Filters applies another team size', async ({ page }) => {
+    await clickTab(page, 'Home');
+    await clickButton(page, 'All spaces');
+    await fillTeamFilters(page, { teamSize: '6' });
+
+    await clickButton(page, 'Show spaces');
+
+    await clickButton(page, 'Back');
+    await clickTab(page, 'Saved');
     await expect(page.getByTestId('saved-list')).toContainText(space.name);
   });
 
@@ -56,7 +70,7 @@ test('merges a guest’s recent views into the account on sign-in', async ({ pag
   await expect(page.getByRole('heading', { name: guestSpace.name })).toBeVisible();
   await clickButton(page, 'Back');
 
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await clickTab(page, 'Saved');
   await clickButton(page, 'Sign in');
   const mergeResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
   await signInOnScreen(page, api, email);
