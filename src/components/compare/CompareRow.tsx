@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Typography } from '@/components/ui/Typography';
@@ -9,7 +8,7 @@ import type { CompareWidths } from '@/utils/compare/compareWidths';
 
 export interface CompareLayout extends CompareWidths {
   spaces: Schema<'SpaceSummary'>[];
-  scrollX: SharedValue<number>;
+  scrollX: Animated.Value;
 }
 
 interface CompareRowProps {
@@ -24,11 +23,12 @@ interface CompareRowProps {
 export function CompareRow({ layout, label, background, renderCell }: CompareRowProps): ReactElement {
   const { spaces, labelWidth, columnWidth, scrollX } = layout;
   const backgroundColor = colors[background];
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
 
   return (
     <View style={[styles.row, { backgroundColor }]}>
-      <Animated.View style={[styles.label, { width: labelWidth, backgroundColor }, offsetStyle]}>
+      <Animated.View
+        style={[styles.label, { width: labelWidth, backgroundColor, transform: [{ translateX: scrollX }] }]}
+      >
         <Typography variant="small" color="textSecondary">
           {label}
         </Typography>

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -22,8 +21,7 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
   const fontScale = useFontScale();
   const isOffline = useIsOffline();
   const startEnquiry = useStartEnquiry();
-  const scrollX = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
+  const [scrollX] = useState(() => new Animated.Value(0));
 
   const { labelWidth, columnWidth } = calculateCompareWidths(spaces.length, width, fontScale);
   const layout: CompareLayout = { spaces, labelWidth, columnWidth, scrollX };
@@ -36,7 +34,9 @@ export function CompareTable({ spaces }: { spaces: Schema<'SpaceSummary'>[] }): 
       snapToInterval={columnWidth}
       decelerationRate="fast"
       scrollEventThrottle={1}
-      onScroll={handleScroll}
+      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+      })}
     >
       <View style={{ width: labelWidth + columnWidth * spaces.length }}>
         <CompareRow
