@@ -32,13 +32,17 @@ test('opens the gallery at the photo that was swiped to', async ({ page, api }) 
   await expect(page.getByRole('radio', { name: 'Show photo 2' })).toBeChecked();
 });
 
-for (const durationMs of [50, 300]) {
-  test(`advances the gallery by one photo on a swipe of ${durationMs} ms`, async ({ page, api }) => {
+for (const { name, timing } of [
+  { name: 'a fling', timing: { durationMs: 50 } },
+  { name: 'a swipe', timing: { durationMs: 300 } },
+  { name: 'a drag that ends at rest', timing: { durationMs: 300, pauseMs: 500 } },
+]) {
+  test(`advances the gallery by one photo on ${name}`, async ({ page, api }) => {
     const space = await getTopSpace(api);
     await openSpace(page, api, space.id);
     await clickButton(page, /^Photo 1 of/);
 
-    await swipeLeft(page.getByRole('img', { name: /^Photo 1 of/ }), durationMs);
+    await swipeLeft(page.getByRole('img', { name: /^Photo 1 of/ }), timing);
 
     await expect(page.getByRole('radio', { name: 'Show photo 2' })).toBeChecked();
   });

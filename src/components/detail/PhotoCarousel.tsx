@@ -3,7 +3,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
-import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import type { Schema } from '@/api/types';
 import { Photo } from '@/components/ui/Photo';
@@ -11,19 +10,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/theme';
 
 import { PhotoCounter } from './PhotoCounter';
+import { PhotoPager, SWIPE_THRESHOLD } from './PhotoPager';
 
 export const CAROUSEL_ASPECT_RATIO = 1.25;
-
-const SWIPE_THRESHOLD = 10;
 
 interface PhotoCarouselProps {
   space: Schema<'SpaceSummary'>;
   photos: string[];
-}
-
-function allowVerticalScroll(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-  gesture.config.touchAction = 'pan-y';
 }
 
 export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactElement {
@@ -49,14 +42,10 @@ export function PhotoCarousel({ space, photos }: PhotoCarouselProps): ReactEleme
       {/* The card's photo is cached, so it shows through until the first full-size photo has loaded. */}
       <Photo path={space.cardPhotoUrl} style={StyleSheet.absoluteFill} />
       {photos.length > 0 && (
-        <Carousel
-          loop={false}
-          overscrollEnabled={false}
-          data={photos}
-          style={size}
-          onConfigurePanGesture={allowVerticalScroll}
-          onSnapToItem={setVisibleIndex}
-          renderItem={({ item, index }) => (
+        <PhotoPager
+          photos={photos}
+          onIndexChange={setVisibleIndex}
+          renderPhoto={({ item, index }) => (
             <Touchable
               aria-label={t('space.photo', { position: index + 1, photoCount: photos.length })}
               onPressIn={recordPressStart}

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { StyleSheet, View } from 'react-native';
+import type { CarouselRef } from 'react-native-reanimated-carousel';
 
 import { PhotoCounter } from '@/components/detail/PhotoCounter';
+import { PhotoPager } from '@/components/detail/PhotoPager';
 import { ThumbnailStrip } from '@/components/detail/ThumbnailStrip';
 import { ZoomablePhoto } from '@/components/detail/ZoomablePhoto';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +16,6 @@ import { spacing } from '@/theme';
 export function GalleryScreen({ route, navigation }: RootScreenProps<'Gallery'>): ReactElement {
   const { spaceName, photos, initialIndex } = route.params;
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
 
@@ -44,18 +44,12 @@ export function GalleryScreen({ route, navigation }: RootScreenProps<'Gallery'>)
         </Typography>
         <PhotoCounter index={visibleIndex} photoCount={photos.length} />
       </View>
-      <Carousel
-        loop={false}
-        overscrollEnabled={false}
+      <PhotoPager
         ref={carouselRef}
-        data={photos}
-        defaultIndex={initialIndex}
-        itemSize={width}
-        style={styles.fill}
-        // A second finger starts a pinch.
-        onConfigurePanGesture={(gesture) => gesture.maxPointers(1)}
-        onSnapToItem={setVisibleIndex}
-        renderItem={({ item, index }) => (
+        photos={photos}
+        initialIndex={initialIndex}
+        onIndexChange={setVisibleIndex}
+        renderPhoto={({ item, index }) => (
           <ZoomablePhoto
             path={item}
             accessibilityLabel={t('space.photo', { position: index + 1, photoCount: photos.length })}
