@@ -21,7 +21,7 @@ import { ReviewFormScreen } from '@/screens/reviews/ReviewFormScreen';
 import { ReviewsScreen } from '@/screens/reviews/ReviewsScreen';
 
 import type { RootStackParamList } from './routes';
-import { fadeOptions, modalOptions, slideUpOptions } from './screenOptions';
+import { edgeSwipeOptions, fadeOptions, modalOptions, slideUpOptions } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -46,8 +46,12 @@ export function RootNavigator(): ReactElement {
         options={modalOptions}
         layout={renderModalLayout}
       />
-      <Stack.Screen name="SpaceDetail" component={SpaceDetailScreen} />
-      <Stack.Screen name="Gallery" component={GalleryScreen} options={fadeOptions} />
+      <Stack.Screen name="SpaceDetail" component={SpaceDetailScreen} options={edgeSwipeOptions} />
+      <Stack.Screen
+        name="Gallery"
+        component={GalleryScreen}
+        options={{ ...fadeOptions, ...edgeSwipeOptions }}
+      />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="ReviewForm" component={ReviewFormScreen} options={slideUpOptions} />
       <Stack.Screen name="Compare" component={CompareScreen} />

@@ -6,3 +6,6 @@ export const modalOptions: NativeStackNavigationOptions = { presentation: 'modal
 export const slideUpOptions: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
 export const fadeOptions: NativeStackNavigationOptions = { animation: 'fade' };
+
+/** From iOS 26, a swipe anywhere goes back, which would compete with a swipe to the previous photo. */
+export const edgeSwipeOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
