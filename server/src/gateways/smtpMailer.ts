@@ -19,7 +19,8 @@ export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
   });
   return {
     async sendEmail(email): Promise<void> {
-      await transport.sendMail({ ...email, from });
+      // The signal also bounds the wait for a pooled connection.
+      await transport.sendMail({ ...email, from, signal: AbortSignal.timeout(SMTP_TIMEOUT_MS) });
     },
   };
 }
