@@ -1,13 +1,9 @@
+import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import {
-  calculatePhotoId,
-  encodePhoto,
-  hasPhotoFiles,
-  writePhotoFiles,
-} from '../../src/modules/photos/photo.service.js';
-import { getPhotoUrl } from '../../src/modules/photos/photo.urls.js';
+import { calculatePhotoId, encodePhoto, writePhotoFiles } from '../../src/modules/photos/photo.service.js';
+import { getPhotoFileName, getPhotoUrl } from '../../src/modules/photos/photo.urls.js';
 
 /** Maps a sample image's name, such as "lounge-01", to its stored URL. */
 export type PhotoUrls = Map<string, string>;
@@ -19,7 +15,8 @@ export async function storeSamplePhotos(photoDirectory: string): Promise<PhotoUr
   const entries = fileNames.map(async (fileName): Promise<[string, string]> => {
     const image = await readFile(new URL(fileName, IMAGE_DIRECTORY));
     const photoId = calculatePhotoId(image);
-    if (!hasPhotoFiles(photoDirectory, photoId)) {
+    // The gallery size is written last.
+    if (!existsSync(path.join(photoDirectory, getPhotoFileName(photoId, 'gallery')))) {
       await writePhotoFiles(photoDirectory, await encodePhoto(image));
     }
     return [path.parse(fileName).name, getPhotoUrl(photoId, 'gallery')];

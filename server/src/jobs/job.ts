@@ -7,6 +7,8 @@ import type { Dependencies } from '../dependencies.js';
 /** Work that is queued in a transaction and retried with backoff. Its payload holds ids, not personal data. */
 export interface QueuedJob<Payload> {
   name: string;
+  /** Jobs that share a queue name run one at a time. */
+  queueName?: string;
   payloadSchema: z.ZodType<Payload>;
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
@@ -24,7 +26,7 @@ export async function enqueueJobs<Payload>(
   payloads: Payload[],
 ): Promise<void> {
   await sql`
-    select graphile_worker.add_job(${job.name}, payload)
+    select graphile_worker.add_job(${job.name}, payload, queue_name => ${job.queueName ?? null})
     from json_array_elements(${JSON.stringify(payloads)}::json) as payload
   `.execute(transaction);
 }

@@ -8,6 +8,8 @@ import { lockListingImport, lockPhotoFiles } from './listingLocks.js';
 
 export const deleteUnusedPhotoJob: QueuedJob<{ photoId: string }> = {
   name: 'delete_unused_photo',
+  // Several deletions that wait for an import would otherwise occupy every worker.
+  queueName: 'photo_deletion',
   payloadSchema: z.object({ photoId: z.string() }),
   run: ({ database, config }, { photoId }) =>
     database.transaction().execute(async (transaction) => {

@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -53,10 +52,6 @@ export async function encodePhoto(image: Buffer): Promise<EncodedPhoto> {
     variants.push({ size, content });
   }
   return { id: calculatePhotoId(image), variants };
-}
-
-export function hasPhotoFiles(photoDirectory: string, photoId: string): boolean {
-  return PHOTO_VARIANTS.every(({ size }) => existsSync(getPhotoPath(photoDirectory, photoId, size)));
 }
 
 export async function writePhotoFiles(photoDirectory: string, photo: EncodedPhoto): Promise<void> {
