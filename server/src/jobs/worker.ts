@@ -7,7 +7,7 @@ import { queuedJobs, scheduledJobs } from './registry.js';
 const CONCURRENT_JOB_COUNT = 5;
 // Without it, every new job makes every instance query for one. Job outcomes are not batched as well,
 // because graphile-worker shuts down when a batch fails.
-const LOCAL_QUEUE = { size: 10, refetchDelay: { durationMs: 50, threshold: 9 } };
+const LOCAL_QUEUE = { size: 5, ttl: 30_000, refetchDelay: { durationMs: 50, threshold: 4 } };
 const EVERY_MINUTE = '* * * * *';
 
 function buildTaskList(dependencies: Dependencies): TaskList {
