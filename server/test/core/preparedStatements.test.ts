@@ -33,7 +33,7 @@ it('replaces a connection that holds more than 200 statements', async () => {
   expect(await listPreparedStatements(database)).toEqual([]);
 });
 
-it('recovers after a migration changes the columns of a prepared statement', async () => {
+it('fails only once after a migration changes the columns of a prepared statement', async () => {
   const database = connectDatabase();
   const query = sql`select * from samples where id = ${1}`;
   await sql`create table samples as select 1 as id`.execute(database);
@@ -41,5 +41,6 @@ it('recovers after a migration changes the columns of a prepared statement', asy
 
   await sql`alter table samples add column label text`.execute(database);
 
-  await expect.poll(async () => (await query.execute(database)).rows).toEqual([{ id: 1, label: null }]);
+  await expect(query.execute(database)).rejects.toMatchObject({ code: '0A000' });
+  await expect(query.execute(database)).resolves.toMatchObject({ rows: [{ id: 1, label: null }] });
 });
