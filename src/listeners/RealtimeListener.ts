@@ -24,17 +24,14 @@ export function RealtimeListener(): null {
       void collectPushes(notifications);
     }
 
-    const { socket, disconnect } = connectRealtime(token);
+    // The 401 response to the refetch of the user opens Sign in.
+    const { socket, disconnect } = connectRealtime(token, invalidateCurrentUser);
     socket.on('connect', fetchMissedChanges);
     socket.on('enquiry:changed', ({ enquiryId, message }) => {
       if (message) cacheRealtimeMessage(message);
       void invalidateEnquiries(enquiryId);
     });
     socket.on('push:pending', () => collectPushes(notifications));
-    // The server disconnects a revoked session. The 401 response to this request then opens Sign in.
-    socket.on('disconnect', (reason) => {
-      if (reason === 'io server disconnect') void invalidateCurrentUser();
-    });
     const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
       if (isFocused) fetchMissedChanges();
     });

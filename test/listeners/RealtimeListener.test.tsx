@@ -26,6 +26,14 @@ function listInvalidatedIds() {
   return CACHED_ENQUIRY_IDS.filter((id) => queryClient.getQueryState(enquiryKeys.detail(id))?.isInvalidated);
 }
 
+function refuseNextHandshake(errorCode) {
+  const handleHandshake = jest
+    .fn((_socket, next) => next())
+    .mockImplementationOnce((_socket, next) => next(new Error(errorCode)));
+  mockApi.socketServer.use(handleHandshake);
+  return handleHandshake;
+}
+
 it('authenticates with the session token', async () => {
   await renderWithCachedEnquiries();
 
@@ -59,15 +67,21 @@ it('invalidates every enquiry on a return to the foreground', async () => {
 });
 
 it('connects after a server fault has refused the first handshake', async () => {
-  const handleHandshake = jest
-    .fn((_socket, next) => next())
-    .mockImplementationOnce((_socket, next) => next(new Error('internal_error')));
-  mockApi.socketServer.use(handleHandshake);
+  const handleHandshake = refuseNextHandshake('internal_error');
 
   await renderListener(<RealtimeListener />);
   await waitFor(() => expect(listSockets()).toHaveLength(1));
 
   expect(handleHandshake).toHaveBeenCalledTimes(2);
+});
+
+it('refetches the user when the handshake refuses the token', async () => {
+  refuseNextHandshake('unauthenticated');
+  const invalidateSpy = jest.spyOn(queryClient, 'invalidateQueries');
+
+  await renderListener(<RealtimeListener />);
+
+  await waitFor(() => expect(invalidateSpy).toHaveBeenCalledWith({ queryKey: ['currentUser'] }));
 });
 
 it('disconnects on sign-out', async () => {
