@@ -108,6 +108,10 @@ test('results list', async ({ page, context, api }) => {
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'results-offline');
+
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  await expect(page.getByText('Go online to change these filters.')).toBeInViewport();
+  await captureScreen(page, 'filters-offline');
 });
 
 test('failed next page', async ({ page, api }) => {

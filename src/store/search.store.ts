@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/errors';
 import type { Schema } from '@/api/types';
 import { i18n } from '@/i18n';
 import type { Coordinates } from '@/platform';
@@ -111,16 +110,11 @@ export function updateFilters(changes: Partial<SearchFilters>): boolean {
   return replaceFilters({ ...useSearchStore.getState().filters, ...changes });
 }
 
-/** Throws an `offline` ApiError when the change needs a connection. */
+/** Also works offline, where it restores the search under which a recent view is cached. */
 export function replaceSearch(city: Schema<'City'>, snapshot: SearchSnapshot): void {
   const { plan, sort = 'relevance', budgetMinInr, budgetMaxInr, minRating } = snapshot;
   const { teamSize = MIN_TEAM_SIZE, localities = [], types = [], amenities = [] } = snapshot;
   const filters = { teamSize, budgetMinInr, budgetMaxInr, localities, types, amenities, minRating };
-  if (!canApplySearch(plan, filters)) {
-    const message = 'Cannot change plan, teamSize or budgetMinInr: the device is offline';
-    throw new ApiError({ code: 'offline', message });
-  }
-
   useSearchStore.setState({ city, plan, sort, filters });
 }
 

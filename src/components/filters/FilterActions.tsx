@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { useResultCount, type SearchCriteria } from '@/hooks/search/useSpaceSearch';
 import { spacing } from '@/theme';
 import { parseFilterForm, type FilterFormValues } from '@/utils/search/filterForm';
@@ -22,6 +24,7 @@ interface FilterActionsProps {
 
 export function FilterActions({ scope, values, onReset, onApply }: FilterActionsProps): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [debouncedValues] = useDebounce(values, COUNT_DEBOUNCE_MS);
   const debouncedFilters = parseFilterForm(debouncedValues);
   const resultCount = useResultCount(debouncedFilters && { ...scope, ...debouncedFilters });
@@ -32,19 +35,23 @@ export function FilterActions({ scope, values, onReset, onApply }: FilterActions
       : t('discovery.filters.applyWithCount', { spaceCount: formatSpaceCount(resultCount) });
 
   return (
-    <View style={styles.row}>
-      <Button variant="text" label={t('discovery.filters.reset')} onPress={onReset} />
-      <Button
-        label={applyLabel}
-        isDisabled={!parseFilterForm(values)}
-        onPress={onApply}
-        style={styles.applyButton}
-      />
+    <View style={styles.footer}>
+      {isOffline && <Notice tone="neutral" message={t('discovery.filtersOffline')} />}
+      <View style={styles.row}>
+        <Button variant="text" label={t('discovery.filters.reset')} onPress={onReset} />
+        <Button
+          label={applyLabel}
+          isDisabled={isOffline || !parseFilterForm(values)}
+          onPress={onApply}
+          style={styles.applyButton}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.xl },
   applyButton: { flex: 1 },
 });

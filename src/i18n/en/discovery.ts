@@ -2,7 +2,7 @@ export const discovery = {
   plan: 'Plan',
   plans: { day: 'Day', monthly: 'Monthly' },
   planOffline: { day: 'Go online to see day prices.', monthly: 'Go online to see monthly prices.' },
-  filtersOffline: 'Go online to see prices for another team size or budget.',
+  filtersOffline: 'Go online to change these filters.',
   spaceTypes: {
     coworking: 'Coworking',
     hot_desk: 'Hot desk',

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateFilters } from '@/store/search.store';
 
@@ -51,6 +52,14 @@ it('updates the count on the apply button as the draft changes', async () => {
   await pressControl('checkbox', 'Parking');
 
   expect(await screen.findByText('Show 1 space')).toBeVisible();
+});
+
+it('disables the apply button offline', async () => {
+  await renderFilters();
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: APPLY_BUTTON_NAME })).toBeDisabled();
 });
 
 it('applies the filters when the count cannot be fetched', async () => {
