@@ -24,6 +24,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'bench', testDir: 'e2e/bench', testMatch: '*.ts' },
     ...[
+      { width: 430, height: 932 },
       { width: 390, height: 844 },
       { width: 320, height: 693 },
     ].map((viewport) => ({
