@@ -1,4 +1,5 @@
-import { clickTab, openProfile, signOutOnScreen } from './support/account';
+import { openProfile, signOutOnScreen } from './support/account';
+import { clickTab } from './support/app';
 import { clickButton, getField, getVisibleText } from './support/enquiries';
 import { expect, test } from './support/fixtures';
 import { getCodeField, requestCodeOnScreen, signInOnScreen } from './support/signIn';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickTab, createActiveSeeker, openProfile } from './support/account';
+import { createActiveSeeker, openProfile } from './support/account';
+import { clickTab } from './support/app';
 import {
   clickButton,
   createEnquiry,
@@ -41,10 +42,7 @@ test('Saved is empty on the next sign-in after the account is deleted', async ({
 
 test('a second phone drops the cache of a deleted account', async ({ page, api }) => {
   const { session } = await createActiveSeeker(api);
-  // Only a connected socket learns of the deletion. The app requests its pushes on connecting.
-  const pushesResponse = page.waitForResponse(/\/pushes/, { timeout: 0 });
   await openEnquiriesTab(page, api, session);
-  await pushesResponse;
   await waitUntilStored(page, 'Is there parking?');
 
   await api.request('DELETE', '/me', { session });

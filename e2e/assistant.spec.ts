@@ -84,6 +84,10 @@ test('cancels a recording on a slide to the left', async ({ page, api }) => {
   await holdMicrophone(page);
 
   await page.mouse.move(100, 730, { steps: 5 });
-
   await expect(page.getByRole('timer')).toBeHidden();
+  await page.mouse.up();
+
+  // A recording that had been sent would come before this turn.
+  await completeTurn(page, 'Hot desk');
+  await expect(page.getByTestId('assistant-turn')).toHaveText([/^Hot desk/]);
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickTab, createActiveSeeker, signOutOnScreen } from './support/account';
+import { createActiveSeeker, signOutOnScreen } from './support/account';
+import { clickTab } from './support/app';
 import { clickButton, getVisibleText, openEnquiriesTab } from './support/enquiries';
 import { expect, test } from './support/fixtures';
 import { readStorage, restartOffline, restoreConnection, waitUntilStored } from './support/offline';

@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
-import { addVirtualAuthenticator, clickTab, openProfile } from '../support/account';
-import { openApp } from '../support/app';
+import { addVirtualAuthenticator, openProfile } from '../support/account';
+import { clickTab, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, getField, getVisibleText } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';

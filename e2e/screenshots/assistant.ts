@@ -1,3 +1,4 @@
+import { clickTab } from '../support/app';
 import {
   completeTurn,
   holdMicrophone,
@@ -81,7 +82,7 @@ test('Assistant for a guest', async ({ page, api }) => {
   await expect(page.getByText('Just say what you need')).toBeVisible();
   await captureScreen(page, 'assistant-signed-out');
 
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await clickTab(page, 'Home');
   await captureScreen(page, 'assistant-home-bar');
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from './app';
+import { clickTab, openApp } from './app';
 import { clickButton, createEnquiry, getVisibleText } from './enquiries';
 import { expect } from './fixtures';
 import type { Session, TestApi } from './TestApi';
@@ -11,10 +11,6 @@ export async function createActiveSeeker(api: TestApi, identifier?: string) {
   const { space } = await createEnquiry(api, session);
   await api.request('POST', '/saved', { session, body: { spaceId: space.id } });
   return { session, space };
-}
-
-export async function clickTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
 }
 
 export async function openProfile(page: Page, api: TestApi, session?: Session) {

@@ -39,3 +39,7 @@ export async function openApp(page: Page, api: TestApi, options: OpenAppOptions 
   const url = `${process.env.PREVIEW_URL}/index.html?apiUrl=${api.url}#${options.path ?? '/'}`;
   await page.goto(url, { timeout: PAGE_LOAD_TIMEOUT_MS });
 }
+
+export async function clickTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Schema } from '@/api/types';
 import { addToCalendarDate, getTodayInIndia } from '@/utils/date';
 
-import { openApp } from './app';
+import { clickTab, openApp } from './app';
 import { expect } from './fixtures';
 import type { Session, TestApi } from './TestApi';
 
@@ -56,7 +56,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export async function openEnquiriesTab(page: Page, api: TestApi, session?: Session) {
   await openApp(page, api, { session });
-  await page.getByRole('tab', { name: 'Enquiries' }).click();
+  await clickTab(page, 'Enquiries');
 }
 
 export async function openThread(page: Page, api: TestApi, session: Session, enquiryId: string) {

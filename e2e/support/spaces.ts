@@ -4,7 +4,7 @@ import type { Schema } from '@/api/types';
 import { DEFAULT_FILTERS } from '@/utils/search/searchFilters';
 
 import { BENGALURU } from '../../dev/mock-api/records/discovery';
-import { openApp, type OpenAppOptions } from './app';
+import { clickTab, openApp, type OpenAppOptions } from './app';
 import { createEnquiry, getOperatorSpace, postMessage } from './enquiries';
 import { executeSql } from './serverProcess';
 import type { Session, TestApi } from './TestApi';
@@ -29,7 +29,7 @@ export async function openSpace(page: Page, api: TestApi, spaceId: string, optio
 
 export async function openSavedTab(page: Page, api: TestApi, session?: Session) {
   await openApp(page, api, { session });
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await clickTab(page, 'Saved');
 }
 
 export async function signInWithSavedSpaces(api: TestApi, spaces: Schema<'SpaceSummary'>[]) {
