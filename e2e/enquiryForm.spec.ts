@@ -43,8 +43,9 @@ test('a start date of yesterday is rejected inline, before anything is sent', as
 test('a duplicate enquiry continues in the composer of the open thread', async ({ page, api }) => {
   const session = await api.signIn();
   await openEnquiryForm(page, api, session);
-  await createEnquiry(api, session);
+  const { startDate } = await createEnquiry(api, session, { startDate: getRelativeDate(7) });
   await fillEnquiryForm(page, 'We have grown.');
+  await selectStartDate(page, startDate);
   await getField(page, 'Team size').fill('8');
 
   await clickButton(page, 'Send enquiry');

@@ -1,8 +1,12 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { randomUUID } from 'node:crypto';
 
+import { expect, it, onTestFinished, vi } from 'vitest';
+
+import { enqueueJobs } from '../../src/jobs/job.js';
 import { startWorker } from '../../src/jobs/worker.js';
+import { updateReplyTimeJob } from '../../src/modules/enquiries/replyTime.jobs.js';
 import { createEnquiryFixture } from '../support/enquiries.js';
-import { dependencies, logLines, mailer, pool } from '../support/testServer.js';
+import { database, dependencies, logLines, mailer, pool } from '../support/testServer.js';
 
 async function dropConnectionDuringJobCompletion() {
   await pool.query(`
@@ -11,8 +15,12 @@ async function dropConnectionDuringJobCompletion() {
     create trigger drop_connection before delete on graphile_worker._private_jobs
     execute function drop_connection();
   `);
-  await createEnquiryFixture();
+  const handleConnectionRemoval = vi.fn();
+  pool.once('remove', handleConnectionRemoval);
+  // A single job, so that exactly one connection drops.
+  await enqueueJobs(database, updateReplyTimeJob, [{ spaceId: randomUUID() }]);
   await expect.poll(() => logLines.join()).toContain('unhandled rejection');
+  await expect.poll(() => handleConnectionRemoval).toHaveBeenCalled();
   await pool.query('drop function drop_connection cascade');
 }
 
