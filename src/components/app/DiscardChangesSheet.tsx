@@ -6,12 +6,19 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
 interface DiscardChangesSheetProps {
   hasChanges: boolean;
+  /** A request in progress cannot be discarded, so the screen stays open until it ends. */
+  isSubmitting: boolean;
   title: string;
   message: string;
 }
 
 /** Asks before a form's screen closes, by any button or gesture, while `hasChanges` is true. */
-export function DiscardChangesSheet({ hasChanges, title, message }: DiscardChangesSheetProps): ReactElement {
+export function DiscardChangesSheet({
+  hasChanges,
+  isSubmitting,
+  title,
+  message,
+}: DiscardChangesSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -19,7 +26,7 @@ export function DiscardChangesSheet({ hasChanges, title, message }: DiscardChang
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     // A completed submit replaces the form, and a change of account resets the navigator.
     if (action.type === 'REPLACE' || action.type === 'RESET') navigation.dispatch(action);
-    else setBlockedAction(action);
+    else if (!isSubmitting) setBlockedAction(action);
   });
 
   function discardChanges(): void {

@@ -130,6 +130,7 @@ export function EnquiryForm({ space, initialValues, onComplete }: EnquiryFormPro
       </FormScrollView>
       <DiscardChangesSheet
         hasChanges={TEXT_FIELDS.some((name) => values[name] !== defaultValues[name])}
+        isSubmitting={isSubmitting}
         title={t('enquiry.form.discard.title')}
         message={t('enquiry.form.discard.message')}
       />

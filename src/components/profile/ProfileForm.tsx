@@ -88,6 +88,7 @@ export function ProfileForm({ user }: { user: Schema<'User'> }): ReactElement {
       </FormScrollView>
       <DiscardChangesSheet
         hasChanges={hasChanges && !isSuccess}
+        isSubmitting={isPending}
         title={t('profile.edit.discard.title')}
         message={t('profile.edit.discard.message')}
       />

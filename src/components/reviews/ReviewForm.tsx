@@ -91,6 +91,7 @@ export function ReviewForm({ space }: { space: Schema<'SpaceSummary'> }): ReactE
       <Notice message={t('review.form.publicNote')} />
       <DiscardChangesSheet
         hasChanges={textLength > 0 && !isSuccess}
+        isSubmitting={isPending}
         title={t('review.form.discard.title')}
         message={t('review.form.discard.message')}
       />

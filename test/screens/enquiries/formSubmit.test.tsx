@@ -121,7 +121,7 @@ describe('enquiry submit', () => {
 
     act(() => services.network.setOnline(false));
 
-    await screen.findByText('You’re offline. Reconnect to send your enquiry.');
+    await screen.findByText('Go online to send your enquiry.');
     expect(screen.getByRole('button', { name: 'Send enquiry' })).toBeDisabled();
   });
 });
@@ -145,6 +145,18 @@ describe('leaving the enquiry form', () => {
 
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(getCurrentRoute()?.name).toBe('Home');
+  });
+
+  it('offers no discard while the enquiry is being sent', async () => {
+    mockApi.deferResponse('POST /enquiries');
+    await renderEnquiryForm();
+    fillField('Message (optional)', 'Two cars.');
+    await pressButton('Send enquiry');
+    await waitFor(() => expect(mockApi.listRequests('POST /enquiries')).toHaveLength(1));
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
   });
 
   it.each([
