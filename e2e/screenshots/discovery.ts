@@ -110,7 +110,8 @@ test('results list', async ({ page, context, api }) => {
   await captureScreen(page, 'results-offline');
 
   await page.getByRole('button', { name: /^Filters/ }).click();
-  await expect(page.getByText('Go online to change these filters.')).toBeInViewport();
+  await page.getByRole('button', { name: /^Increase/ }).click();
+  await expect(page.getByText(/^Go online to see prices/)).toBeInViewport();
   await captureScreen(page, 'filters-offline');
 });
 

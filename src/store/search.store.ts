@@ -67,18 +67,26 @@ export function selectCity(city: Schema<'City'>): void {
   }));
 }
 
-/** Every cached list, detail and comparison is keyed by the `PriceContext`, so it is fixed while offline. */
-function canApplySearch(plan: Schema<'Plan'>, { teamSize, budgetMinInr }: SearchFilters): boolean {
-  if (onlineManager.isOnline()) return true;
+type PriceCriteria = Pick<SearchSnapshot, 'plan' | 'teamSize' | 'budgetMinInr'>;
 
+export function isCurrentPriceContext({
+  plan,
+  teamSize = MIN_TEAM_SIZE,
+  budgetMinInr,
+}: PriceCriteria): boolean {
   const { plan: currentPlan, filters } = useSearchStore.getState();
   return plan === currentPlan && teamSize === filters.teamSize && budgetMinInr === filters.budgetMinInr;
+}
+
+/** Every cached list, detail and comparison is keyed by the `PriceContext`, so it is fixed while offline. */
+export function canApplyPriceContext(criteria: PriceCriteria): boolean {
+  return onlineManager.isOnline() || isCurrentPriceContext(criteria);
 }
 
 /** Returns false, after a toast, when the change needs a connection. */
 export function selectPlan(plan: Schema<'Plan'>): boolean {
   const { plan: previousPlan, filters } = useSearchStore.getState();
-  if (!canApplySearch(plan, filters)) {
+  if (!canApplyPriceContext({ ...filters, plan })) {
     showToast({ message: i18n.t(`discovery.planOffline.${plan}`) });
     return false;
   }
@@ -97,7 +105,7 @@ export function selectSort(sort: Schema<'SearchSort'>): void {
 
 /** Returns false, after a toast, when the change needs a connection. */
 export function replaceFilters(filters: SearchFilters): boolean {
-  if (!canApplySearch(useSearchStore.getState().plan, filters)) {
+  if (!canApplyPriceContext({ ...filters, plan: useSearchStore.getState().plan })) {
     showToast({ message: i18n.t('discovery.filtersOffline') });
     return false;
   }
@@ -110,7 +118,6 @@ export function updateFilters(changes: Partial<SearchFilters>): boolean {
   return replaceFilters({ ...useSearchStore.getState().filters, ...changes });
 }
 
-/** Also works offline, where it restores the search under which a recent view is cached. */
 export function replaceSearch(city: Schema<'City'>, snapshot: SearchSnapshot): void {
   const { plan, sort = 'relevance', budgetMinInr, budgetMaxInr, minRating } = snapshot;
   const { teamSize = MIN_TEAM_SIZE, localities = [], types = [], amenities = [] } = snapshot;

@@ -85,13 +85,9 @@ describe('offline', () => {
   it('explains a rejected team size', () => {
     updateFilters({ teamSize: 4 });
 
-    expect(useToastStore.getState().toast?.message).toBe('Go online to change these filters.');
-  });
-
-  it('restores an earlier search with another plan', () => {
-    replaceSearch(MUMBAI, { cityId: 'mumbai', plan: 'day' });
-
-    expect(getSearchSnapshot().plan).toBe('day');
+    expect(useToastStore.getState().toast?.message).toBe(
+      'Go online to see prices for another team size or budget.',
+    );
   });
 
   it('accepts a filter that affects no price', () => {

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
+import { OfflineNotice } from '@/components/app/OfflineNotice';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useIsOffline } from '@/hooks/app/useIsOffline';
 import { useResultCount, type SearchCriteria } from '@/hooks/search/useSpaceSearch';
+import { isCurrentPriceContext } from '@/store/search.store';
 import { spacing } from '@/theme';
 import { parseFilterForm, type FilterFormValues } from '@/utils/search/filterForm';
 import { formatSpaceCount } from '@/utils/spaces/spaceLabels';
@@ -25,6 +26,8 @@ interface FilterActionsProps {
 export function FilterActions({ scope, values, onReset, onApply }: FilterActionsProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const filters = parseFilterForm(values);
+  const needsConnection = isOffline && filters !== null && !isCurrentPriceContext({ ...scope, ...filters });
   const [debouncedValues] = useDebounce(values, COUNT_DEBOUNCE_MS);
   const debouncedFilters = parseFilterForm(debouncedValues);
   const resultCount = useResultCount(debouncedFilters && { ...scope, ...debouncedFilters });
@@ -36,12 +39,12 @@ export function FilterActions({ scope, values, onReset, onApply }: FilterActions
 
   return (
     <View style={styles.footer}>
-      {isOffline && <Notice tone="neutral" message={t('discovery.filtersOffline')} />}
+      {needsConnection && <OfflineNotice message={t('discovery.filtersOffline')} />}
       <View style={styles.row}>
         <Button variant="text" label={t('discovery.filters.reset')} onPress={onReset} />
         <Button
           label={applyLabel}
-          isDisabled={isOffline || !parseFilterForm(values)}
+          isDisabled={!filters || needsConnection}
           onPress={onApply}
           style={styles.applyButton}
         />

@@ -2,7 +2,7 @@ export const discovery = {
   plan: 'Plan',
   plans: { day: 'Day', monthly: 'Monthly' },
   planOffline: { day: 'Go online to see day prices.', monthly: 'Go online to see monthly prices.' },
-  filtersOffline: 'Go online to change these filters.',
+  filtersOffline: 'Go online to see prices for another team size or budget.',
   spaceTypes: {
     coworking: 'Coworking',
     hot_desk: 'Hot desk',
@@ -93,7 +93,7 @@ export const discovery = {
     sortChip: 'Sort by {{sort}}',
     sorts: { relevance: 'Relevance', price: 'Price', rating: 'Rating', distance: 'Distance' },
     sortDescriptions: {
-      relevance: 'Well rated by the most people',
+      relevance: 'High ratings from many reviews',
       price: 'Lowest total for your team first',
       rating: 'Highest rated first',
       distance: 'Nearest first',

@@ -54,13 +54,20 @@ it('updates the count on the apply button as the draft changes', async () => {
   expect(await screen.findByText('Show 1 space')).toBeVisible();
 });
 
-it('disables the apply button offline', async () => {
-  await renderFilters();
+it.each([
+  ['Team size', '6', true],
+  ['Maximum', '60,000', false],
+])(
+  'offline, a change of %s to %s sets the apply button’s disabled state to %s',
+  async (label, text, disabled) => {
+    await renderFilters();
+    act(() => onlineManager.setOnline(false));
 
-  act(() => onlineManager.setOnline(false));
+    fillField(label, text);
 
-  expect(screen.getByRole('button', { name: APPLY_BUTTON_NAME })).toBeDisabled();
-});
+    expect(await screen.findByRole('button', { name: APPLY_BUTTON_NAME, disabled })).toBeOnTheScreen();
+  },
+);
 
 it('applies the filters when the count cannot be fetched', async () => {
   await renderResults();

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getSearchSnapshot } from '@/store/search.store';
@@ -58,6 +58,16 @@ describe('seeker actions', () => {
       plan: 'day',
       teamSize: 6,
     });
+  });
+
+  it('keeps the team size of the cached prices when Similar spaces is pressed offline', async () => {
+    const { services } = await renderThread(createEnquiry({ ...EXPIRED, allowedActions: buildActions() }));
+    act(() => services.network.setOnline(false));
+
+    await pressButton('Similar spaces');
+
+    await screen.findByText('You’re offline. Connect to the internet and try again.');
+    expect(getSearchSnapshot().teamSize).toBe(1);
   });
 
   it('has no composer when the server allows no message', async () => {
