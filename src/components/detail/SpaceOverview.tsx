@@ -10,7 +10,7 @@ import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 import { describeReplyTime, formatReplyDuration } from '@/utils/spaces/replyTime';
 import { formatDistance, formatTypeAndLocality } from '@/utils/spaces/spaceLabels';
-import { joinLabels } from '@/utils/text';
+import { joinLabels, preventLineBreaks } from '@/utils/text';
 
 import { AttributeTile } from './AttributeTile';
 
@@ -48,7 +48,7 @@ function HoursTile({ hours }: { hours: string }): ReactElement {
   return (
     <AttributeTile
       icon="time-outline"
-      value={times}
+      value={times.replace(/\d [ap]m/gi, preventLineBreaks)}
       caption={days.join(', ') || t('space.attributes.openingHours')}
     />
   );

@@ -33,7 +33,7 @@ export function SpaceRow({ space, plan, onPress, showsDistance = false }: SpaceR
         <Typography variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {space.name}
         </Typography>
-        <Typography variant="small" color="textSecondary" numberOfLines={1}>
+        <Typography variant="small" color="textSecondary" numberOfLines={2}>
           {formatTypeAndLocality(space)}
         </Typography>
         {showsDistance && (
