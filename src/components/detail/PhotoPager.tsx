@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -14,6 +14,7 @@ export const SWIPE_THRESHOLD = 10;
 
 /** In points per second. */
 const MIN_FLING_VELOCITY = 100;
+const SNAP_TIMING = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };
 
 interface PhotoPagerProps {
   ref?: Ref<CarouselRef>;
@@ -40,7 +41,7 @@ export function PhotoPager({
     'worklet';
     if (Math.abs(velocityX) >= MIN_FLING_VELOCITY) return;
     const nearestIndex = Math.round(progress.get());
-    scrollOffset.set(withTiming(-nearestIndex * width, { duration: durationsMs.transition }));
+    scrollOffset.set(withTiming(-nearestIndex * width, SNAP_TIMING));
   }
 
   function configurePan(gesture: CarouselPanGesture): void {
@@ -59,6 +60,7 @@ export function PhotoPager({
       loop={false}
       overscrollEnabled={false}
       snapMode="page"
+      animation={{ type: 'timing', ...SNAP_TIMING }}
       progress={progress}
       scrollOffsetValue={scrollOffset}
       renderItem={renderPhoto}
