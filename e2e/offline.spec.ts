@@ -1,6 +1,6 @@
-import { clickTab } from './support/app';
 import type { Page } from '@playwright/test';
 
+import { clickTab } from './support/app';
 import { openResults } from './support/discovery';
 import {
   clickButton,

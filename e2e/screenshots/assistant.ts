@@ -40,7 +40,7 @@ test('Assistant conversation', async ({ page, context, api }) => {
   await captureScreen(page, 'assistant-history');
 
   await context.setOffline(true);
-  await expect(page.getByText('The assistant needs an internet connection.')).toBeVisible();
+  await expect(page.getByText('Go online to ask the assistant.')).toBeVisible();
   await captureScreen(page, 'assistant-offline');
 });
 

@@ -97,7 +97,7 @@ test('enquiry form and confirmation', async ({ page, context, api }) => {
   await captureWithText(page, 'Discard this enquiry?', 'enquiry-form-discard');
   await clickButton(page, 'Keep editing');
   await context.setOffline(true);
-  await captureWithText(page, /Reconnect to send/, 'enquiry-form-offline');
+  await captureWithText(page, /Go online to send/, 'enquiry-form-offline');
   await context.setOffline(false);
 
   await clickButton(page, 'Send enquiry');

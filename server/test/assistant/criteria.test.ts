@@ -36,7 +36,7 @@ describe('new search', () => {
 
   it.each([
     [{ teamSize: 800 }, 'We searched for 500 people'],
-    [{}, 'We found nothing to filter by in that.'],
+    [{}, 'Your message didn’t change the search.'],
   ])('explains how it interpreted %j', async (criteria, expectedText) => {
     expect((await runTurns(criteria)).summary).toContain(expectedText);
   });

@@ -33,7 +33,7 @@ export const assistant = {
   composer: {
     placeholder: 'Type, or hold the mic',
     textOnlyPlaceholder: 'Type what you need',
-    offline: 'The assistant needs an internet connection.',
+    offline: 'Go online to ask the assistant.',
     limitReached: 'You’ve used today’s questions. You get more at midnight, India time.',
     browse: 'Browse',
     retry: 'Retry',

@@ -34,7 +34,7 @@ export const enquiry = {
     openEnquiry: 'You have an open enquiry for this option.',
     viewOpenEnquiry: 'View it',
     invalid: 'Check the details marked in red',
-    offline: 'You’re offline. Reconnect to send your enquiry.',
+    offline: 'Go online to send your enquiry.',
     submit: 'Send enquiry',
     discard: {
       title: 'Discard this enquiry?',

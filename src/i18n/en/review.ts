@@ -24,7 +24,7 @@ export const review = {
     text: 'Your review (optional)',
     textPlaceholder: 'What should other teams know?',
     publicNote: 'Reviews are public. Yours shows your first name and last initial.',
-    offline: 'Connect to the internet to post your review.',
+    offline: 'Go online to post your review.',
     submit: 'Post review',
     posted: 'Thanks, your review is posted',
     discard: {

@@ -6,7 +6,7 @@ export const space = {
     title: 'This space isn’t listed',
     message: 'It may have been removed, or the link may be incomplete.',
   },
-  partialOffline: 'Connect to the internet to see all plans, opening hours and reviews.',
+  partialOffline: 'Go online to see all plans, opening hours and reviews.',
   share: 'Share',
   shareMessage: '{{spaceName}}, {{locality}} on Deskari: {{url}}',
   shareError: 'Couldn’t open sharing. Please try again.',

@@ -40,7 +40,7 @@ export const thread = {
   },
   placeholder: { seeker: 'Write a message', operator: 'Write a reply' },
   hints: {
-    offline: 'Reconnect to send. Your draft is saved.',
+    offline: 'Go online to send. Your draft is saved.',
     reopen: 'This enquiry is closed. Sending a message reopens it.',
   },
   readOnly: {

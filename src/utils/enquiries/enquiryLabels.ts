@@ -15,9 +15,10 @@ export function formatDuration({ plan, duration }: Pick<Enquiry, 'plan' | 'durat
   return i18n.t(`enquiry.duration.${plan}`, { count: duration });
 }
 
-/** Such as "Dedicated desk for 6". */
+/** Such as "Dedicated desk for 6", or "4-seat cabin · 3 people" for a whole office. */
 export function formatRequest({ planOption, teamSize, space }: Enquiry): string {
   if (space.type === 'virtual_office') return planOption.label;
+  if (planOption.seats > 1) return joinLabels([planOption.label, formatPeopleCount(teamSize)]);
   return i18n.t('enquiry.request', { option: planOption.label, teamSize });
 }
 

@@ -105,7 +105,7 @@ it('withholds unsent text from the next account', async () => {
 });
 
 describe.each([
-  { name: 'offline', isOnline: false, turnCount: 30, reason: 'The assistant needs an internet connection.' },
+  { name: 'offline', isOnline: false, turnCount: 30, reason: 'Go online to ask the assistant.' },
   { name: 'at the limit', isOnline: true, turnCount: 0, reason: /You get more at midnight/ },
 ])('$name', ({ isOnline, turnCount, reason }) => {
   async function renderBlockedAssistant() {

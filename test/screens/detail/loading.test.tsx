@@ -86,7 +86,7 @@ describe('offline, from a saved space that was never opened', () => {
     await screen.findByText('Banyan Works');
     act(() => services.network.setOnline(false));
     await pressCard();
-    await screen.findByText('Connect to the internet to see all plans, opening hours and reviews.');
+    await screen.findByText('Go online to see all plans, opening hours and reviews.');
     return services;
   }
 

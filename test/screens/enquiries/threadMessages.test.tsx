@@ -62,6 +62,14 @@ describe('thread content', () => {
     },
   );
 
+  it('names the team size beside a whole office', async () => {
+    const planOption = { label: '8-seat cabin', seats: 8, priceInr: 64_000, gstIncluded: false };
+
+    await renderThread(createEnquiry({ planOption }));
+
+    expect(screen.getByText('8-seat cabin · 6 people')).toBeVisible();
+  });
+
   it('marks a message that the other side has read', async () => {
     await renderThread(createEnquiry({ counterpartReadSequence: 1 }));
 

@@ -11,7 +11,7 @@ const disjunctionFormat = new Intl.ListFormat('en-IN', { type: 'disjunction' });
 /** Returns a sentence for each way in which the search differs from what the message asked for. */
 export function listAdjustmentNotes(statedCriteria: StatedCriteria, skippedCities: CityRow[]): string[] {
   const hasCriterion = Object.values(statedCriteria).flat().some(Boolean);
-  if (!hasCriterion) return ['We found nothing to filter by in that. Try a team size, budget or area.'];
+  if (!hasCriterion) return ['Your message didn’t change the search. Try a team size, budget or area.'];
 
   const notes: string[] = [];
   if (statedCriteria.teamSize !== null && statedCriteria.teamSize > MAX_TEAM_SIZE) {
