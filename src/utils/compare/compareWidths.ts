@@ -9,7 +9,7 @@ export interface CompareWidths {
   columnWidth: number;
 }
 
-/** The columns share the free width when they all fit. Otherwise they scroll, with two in view if possible. */
+/** The columns share the free width when they all fit, and scroll otherwise. */
 export function calculateCompareWidths(
   columnCount: number,
   windowWidth: number,
@@ -18,9 +18,7 @@ export function calculateCompareWidths(
   const labelWidth = Math.min(LABEL_WIDTH * fontScale, windowWidth * MAX_LABEL_WIDTH_RATIO);
   const freeWidth = windowWidth - labelWidth;
   const fittedWidth = freeWidth / columnCount;
-  const minWidth = MIN_COLUMN_WIDTH * fontScale;
 
-  if (fittedWidth >= minWidth) return { labelWidth, columnWidth: fittedWidth };
-  const maxWidth = freeWidth / 2 >= minWidth ? freeWidth / 2 : freeWidth;
-  return { labelWidth, columnWidth: Math.min(SCROLLING_COLUMN_WIDTH * fontScale, maxWidth) };
+  if (fittedWidth >= MIN_COLUMN_WIDTH * fontScale) return { labelWidth, columnWidth: fittedWidth };
+  return { labelWidth, columnWidth: Math.min(SCROLLING_COLUMN_WIDTH * fontScale, freeWidth) };
 }
