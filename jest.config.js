@@ -20,4 +20,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A worker's heap grows with each file, and a heap of gigabytes exits later than Jest's 500 ms limit.
+  workerIdleMemoryLimit: '700MB',
+};
